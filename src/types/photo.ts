@@ -44,3 +44,4 @@ export const photoSchema = entitySchema.extend({
 });
 
 export type Photo = z.infer<typeof photoSchema>;
+export type PhotoMeteringMode = (typeof PHOTO_METERING_MODES)[number];

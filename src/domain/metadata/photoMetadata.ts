@@ -1,0 +1,56 @@
+import type { PhotoMeteringMode } from '@/types/photo';
+
+export type PhotoFormat =
+  | 'JPEG'
+  | 'HEIF'
+  | 'AVIF'
+  | 'PNG'
+  | 'WebP'
+  | 'TIFF'
+  | 'DNG'
+  | 'CR2'
+  | 'CR3'
+  | 'NEF'
+  | 'ARW'
+  | 'RAF'
+  | 'ORF'
+  | 'RW2'
+  | 'PEF';
+
+/** The EXIF LensSpecification tag, under the field names of a gear item. */
+export interface LensInfo {
+  focalMinMm: number;
+  focalMaxMm: number;
+  /** Widest f-number at `focalMinMm`. */
+  maxAperture: number | null;
+  /** Widest f-number at `focalMaxMm`. */
+  maxApertureTele: number | null;
+}
+
+/** A field is null where the photo lacks it or holds a placeholder. */
+export interface PhotoMetadata {
+  format: PhotoFormat;
+  make: string | null;
+  model: string | null;
+  /** The name that the camera wrote; see `lensInfo` where it wrote none. */
+  lens: string | null;
+  lensMake: string | null;
+  lensInfo: LensInfo | null;
+  bodySerial: string | null;
+  lensSerial: string | null;
+  shutterS: number | null;
+  aperture: number | null;
+  iso: number | null;
+  focalMm: number | null;
+  focal35Mm: number | null;
+  metering: PhotoMeteringMode | null;
+  expComp: number | null;
+  /** Whether the flash fired. */
+  flash: boolean | null;
+  /** EXIF orientation, 1 to 8. */
+  orientation: number | null;
+  /** Camera local time without an offset, as `YYYY-MM-DDTHH:mm:ss`. */
+  takenAt: string | null;
+  lat: number | null;
+  lon: number | null;
+}
