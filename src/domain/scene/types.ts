@@ -1,0 +1,25 @@
+/** Side of the square image that the pipeline analyses, in pixels: the classifier's input size. */
+export const SCENE_IMAGE_SIZE = 299;
+
+/** An upright photo, stretched to `SCENE_IMAGE_SIZE` on both axes. */
+export interface SceneImage {
+  /** sRGB, 3 bytes per pixel, row by row. */
+  pixels: Uint8Array<ArrayBuffer>;
+  /** Width / height of the upright photo before it was stretched. */
+  aspectRatio: number;
+}
+
+export type SceneModelName = 'classifier' | 'faceDetector';
+
+export interface InferenceModel {
+  /** Resolves to one buffer per output tensor. The caller owns the buffers. */
+  run(input: Uint8Array<ArrayBuffer> | Float32Array<ArrayBuffer>): Promise<ArrayBuffer[]>;
+}
+
+/** The platform's pixel decoder and model runtime. */
+export interface SceneRuntime {
+  /** Decodes the image at `uri` and applies its EXIF orientation. */
+  readImage(uri: string): Promise<SceneImage>;
+  /** Loads the model on the first call and reuses it. A call after a rejection loads it again. */
+  loadModel(name: SceneModelName): Promise<InferenceModel>;
+}

@@ -1,0 +1,10 @@
+// Metro resolves these extensions (`assetExts`) to asset IDs.
+declare module '*.lite' {
+  const assetId: number;
+  export default assetId;
+}
+
+declare module '*.tflite' {
+  const assetId: number;
+  export default assetId;
+}
