@@ -68,3 +68,9 @@ export function formatWhiteBalance(whiteBalanceK: number | null): string {
 export function formatExposureSummary({ shutterS, aperture, iso }: NullableExposure): string {
   return `${formatShutterSpeed(shutterS)} · ${formatAperture(aperture)} · ISO ${formatIso(iso)}`;
 }
+
+/** The filter factor as makers print it: `ND8`, `ND64`, `ND1000`. */
+export function formatNdFilter(ndStops: number): string {
+  const factor = ndStops < 10 ? 2 ** ndStops : 1000 * 2 ** (ndStops - 10);
+  return `ND${Math.round(factor)}`;
+}

@@ -3,7 +3,11 @@ import type { AssistantInputs } from '@/types/assistant';
 import type { GearSpecification } from '@/types/gear';
 import type { CameraSettings } from '@/types/sheet';
 
-export type ExposureSetting = 'shutterS' | 'aperture' | 'iso';
+import type { DistanceUnit } from '../units/units';
+
+export const EXPOSURE_SETTINGS = ['shutterS', 'aperture', 'iso'] as const;
+
+export type ExposureSetting = (typeof EXPOSURE_SETTINGS)[number];
 export type Exposure = Pick<CameraSettings, ExposureSetting>;
 
 export interface AdviceInput extends AssistantInputs {
@@ -14,13 +18,18 @@ export interface AdviceInput extends AssistantInputs {
   /** Strengths of the user's ND filters, which an overexposure remedy prefers. */
   ownedNdStops?: readonly number[];
   /** Unit system of the distances in tips. Defaults to metric. */
-  units?: 'metric' | 'imperial';
+  distanceUnit?: DistanceUnit;
 }
 
 /** A value with the explanation of what decided it. */
 export interface Explained<Value> {
   value: Value;
   reason: Message;
+}
+
+export interface CompensationTerm {
+  cause: 'photoBias' | 'lightSubject' | 'darkSubject' | 'backlight' | 'bright' | 'moody' | 'highlights';
+  value: number;
 }
 
 export interface Remedy {
@@ -64,6 +73,8 @@ export interface Advice {
   reasons: Record<keyof CameraSettings, Message>;
   warnings: AdviceWarning[];
   tips: AdviceTip[];
+  /** The non-zero terms whose sum is `settings.expComp`. */
+  compensationTerms: CompensationTerm[];
   /** EV100 of the scene, before filter and compensation. */
   sceneEv100: number;
   /** Where `sceneEv100` came from. */

@@ -1,3 +1,6 @@
+import { exposureRemedies, exposureTips, exposureWarnings } from './exposureNotes';
+import { exposureReasons } from './exposureReasons';
+
 export const exposure = {
   subject: {
     portrait: 'Portrait',
@@ -75,4 +78,25 @@ export const exposure = {
     whiteBalanceK: 'White balance',
     expComp: 'Compensation',
   },
+  compensationCause: {
+    photoBias: 'your photo',
+    lightSubject: 'light subject',
+    darkSubject: 'dark subject',
+    backlight: 'backlight',
+    bright: 'bright style',
+    moody: 'moody style',
+    highlights: 'highlights',
+  },
+  lightReason: {
+    typical: 'typical for this light',
+    measured: 'measured from your photo',
+    moonPhase: 'the Moon is %{percent}% lit',
+    lowSun: 'the sun is only %{elevation} high',
+    sunAndCloud: 'sun at %{elevation}, %{percent}% cloud',
+    sunWithoutForecast: 'sun at %{elevation}, assuming no cloud',
+  },
+  reason: exposureReasons,
+  warning: exposureWarnings,
+  remedy: exposureRemedies,
+  tip: exposureTips,
 };
