@@ -1,21 +1,24 @@
 import type { PhotoMeteringMode } from '@/types/photo';
 
-export type PhotoFormat =
-  | 'JPEG'
-  | 'HEIF'
-  | 'AVIF'
-  | 'PNG'
-  | 'WebP'
-  | 'TIFF'
-  | 'DNG'
-  | 'CR2'
-  | 'CR3'
-  | 'NEF'
-  | 'ARW'
-  | 'RAF'
-  | 'ORF'
-  | 'RW2'
-  | 'PEF';
+export const PHOTO_FORMATS = [
+  'JPEG',
+  'HEIF',
+  'AVIF',
+  'PNG',
+  'WebP',
+  'TIFF',
+  'DNG',
+  'CR2',
+  'CR3',
+  'NEF',
+  'ARW',
+  'RAF',
+  'ORF',
+  'RW2',
+  'PEF',
+] as const;
+
+export type PhotoFormat = (typeof PHOTO_FORMATS)[number];
 
 /** The EXIF LensSpecification tag, under the field names of a gear item. */
 export interface LensInfo {
@@ -30,6 +33,8 @@ export interface LensInfo {
 /** A field is null where the photo lacks it or holds a placeholder. */
 export interface PhotoMetadata {
   format: PhotoFormat;
+  /** The file ends inside its metadata, so a null field may have had a value. */
+  isTruncated: boolean;
   make: string | null;
   model: string | null;
   /** The name that the camera wrote; see `lensInfo` where it wrote none. */
