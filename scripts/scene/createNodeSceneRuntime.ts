@@ -5,9 +5,11 @@ import { compileFunction } from 'node:vm';
 
 import { decode } from 'jpeg-js';
 
+import { readPhotoMetadata } from '@/domain/metadata/readPhotoMetadata';
 import { cacheModels } from '@/domain/scene/cacheModels';
 import type { SceneImage, SceneRuntime } from '@/domain/scene/types';
 
+import { MemoryFile } from '../../dev/fakes/MemoryFile';
 import { loadLiteRtModel } from '../../dev/scene/loadLiteRtModel';
 import { MODEL_PATHS, WASM_DIRECTORY } from '../../dev/scene/modelFiles';
 import { createSceneImage } from './createSceneImage';
@@ -20,13 +22,14 @@ function importScripts(scriptPath: string): void {
 }
 
 async function readImage(filePath: string): Promise<SceneImage> {
-  const orientation = 1;
-  const image = decode(readFileSync(filePath), {
+  const file = readFileSync(filePath);
+  const { orientation } = await readPhotoMetadata(new MemoryFile(file));
+  const image = decode(file, {
     useTArray: true,
     formatAsRGBA: false,
     maxMemoryUsageInMB: 2048,
   });
-  return createSceneImage(image, orientation);
+  return createSceneImage(image, orientation ?? 1);
 }
 
 /** The URIs that this runtime reads are paths of JPEG files. */

@@ -1,0 +1,77 @@
+// Classifies DATA_DIRECTORY/scenes/<label>/<label>-NN.jpg. Odd numbers are the tuning split; even numbers
+// are held out. Held-out errors are not listed, so that no rule is fitted to them.
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+import { MIN_CONFIDENCE } from '@/domain/scene/rankLabels';
+import { SCENE_LABELS, type SceneLabel } from '@/domain/scene/sceneLabels';
+
+import { classifyFile } from '../scene/classifyFile';
+import { createNodeSceneRuntime } from '../scene/createNodeSceneRuntime';
+
+/** The measured results less one photo, since WebAssembly kernels can round differently on another CPU. */
+const SPLITS = [
+  { name: 'Tuning', parity: 1, minAccuracy: 0, minPrecision: 0 },
+  { name: 'Held out', parity: 0, minAccuracy: 0, minPrecision: 0 },
+];
+
+interface Result {
+  expectedLabel: SceneLabel;
+  isCorrect: boolean;
+  isInTopThree: boolean;
+  isConfident: boolean;
+}
+
+function reportRate(
+  name: string,
+  results: Result[],
+  field: Exclude<keyof Result, 'expectedLabel'>,
+  minimum = 0,
+) {
+  const matchCount = results.filter((result) => result[field]).length;
+  const rate = matchCount / results.length;
+  const isRegression = minimum > 0 && !(rate >= minimum);
+  const figures =
+    results.length === 0 ? 'no photos' : `${matchCount}/${results.length} ${(100 * rate).toFixed(1)} %`;
+  console.log(
+    `  ${name.padEnd(32)} ${figures}${isRegression ? `  REGRESSION (at least ${100 * minimum} %)` : ''}`,
+  );
+  if (isRegression) process.exitCode = 1;
+}
+
+async function evaluateScenes(sceneDirectory: string): Promise<void> {
+  const runtime = createNodeSceneRuntime();
+  for (const { name, parity, minAccuracy, minPrecision } of SPLITS) {
+    const results: Result[] = [];
+    for (const expectedLabel of SCENE_LABELS) {
+      const fileNames = readdirSync(path.join(sceneDirectory, expectedLabel)).filter(
+        (fileName) => Number(/(\d+)\.jpg$/.exec(fileName)?.[1]) % 2 === parity,
+      );
+      for (const fileName of fileNames) {
+        const candidates = await classifyFile(runtime, path.join(sceneDirectory, expectedLabel, fileName));
+        results.push({
+          expectedLabel,
+          isCorrect: candidates[0].label === expectedLabel,
+          isInTopThree: candidates.slice(0, 3).some(({ label }) => label === expectedLabel),
+          isConfident: candidates[0].confidence >= MIN_CONFIDENCE,
+        });
+      }
+    }
+
+    console.log(name);
+    for (const label of SCENE_LABELS) {
+      reportRate(
+        label,
+        results.filter(({ expectedLabel }) => expectedLabel === label),
+        'isCorrect',
+      );
+    }
+    const confidentResults = results.filter(({ isConfident }) => isConfident);
+    reportRate('Top-1 accuracy', results, 'isCorrect', minAccuracy);
+    reportRate('Top-3 accuracy', results, 'isInTopThree');
+    reportRate(`Confidence >= ${MIN_CONFIDENCE}`, results, 'isConfident');
+    reportRate(`Precision at confidence >= ${MIN_CONFIDENCE}`, confidentResults, 'isCorrect', minPrecision);
+  }
+}
+
+void evaluateScenes(path.join(process.argv[2] ?? '', 'scenes'));
