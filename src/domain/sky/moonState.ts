@@ -1,6 +1,7 @@
-import { MoonPhase } from 'astronomy-engine';
+import { normalizeDegrees, RADIANS_PER_DEGREE } from './angles';
+import { getMoonVector, getSunVector, type EquatorialVector } from './ephemeris';
 
-import { RADIANS_PER_DEGREE } from './angles';
+const OBLIQUITY_RAD = 23.436 * RADIANS_PER_DEGREE;
 
 /** New and full last one day either side of the exact phase, and the quarters half a day. */
 const PHASE_NAME_RANGES = [
@@ -22,8 +23,14 @@ export interface MoonState {
   phaseName: (typeof PHASE_NAME_RANGES)[number]['name'];
 }
 
+function getEclipticLongitudeDeg({ x, y, z }: EquatorialVector): number {
+  return Math.atan2(y * Math.cos(OBLIQUITY_RAD) + z * Math.sin(OBLIQUITY_RAD), x) / RADIANS_PER_DEGREE;
+}
+
 export function getMoonState(time: number): MoonState {
-  const phaseDeg = MoonPhase(new Date(time));
+  const phaseDeg = normalizeDegrees(
+    getEclipticLongitudeDeg(getMoonVector(time)) - getEclipticLongitudeDeg(getSunVector(time)),
+  );
   return {
     phaseDeg,
     // Ignores the Moon's ecliptic latitude and the sun's finite distance, together under 0.003.

@@ -43,7 +43,7 @@ export interface SunDay extends SolarDay {
 }
 
 /** Converts `interval`, which lies within `range`, to a window that is open where `range` clipped it. */
-export function createLightWindow(interval: Interval, range: Interval): LightWindow {
+function createLightWindow(interval: Interval, range: Interval): LightWindow {
   return {
     start: interval.start === range.start ? null : roundToMinute(interval.start),
     end: interval.end === range.end ? null : roundToMinute(interval.end),

@@ -1,3 +1,5 @@
+import { roundToMinute } from './durations';
+
 /** The timestamps from `start` (inclusive) to `end` (exclusive). */
 export interface Interval {
   start: number;
@@ -14,6 +16,11 @@ export function getMidpoint({ start, end }: Interval): number {
 
 export function containsTime({ start, end }: Interval, time: number): boolean {
   return start <= time && time < end;
+}
+
+/** Rounds both bounds to the minute. */
+export function roundInterval({ start, end }: Interval): Interval {
+  return { start: roundToMinute(start), end: roundToMinute(end) };
 }
 
 /** Returns the overlaps of two sorted lists of disjoint intervals, sorted. */
