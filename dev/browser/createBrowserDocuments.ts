@@ -27,7 +27,7 @@ class BrowserDocuments extends FakeDocuments {
     return super.pickFile();
   }
 
-  protected override async readFile(uri: string) {
+  override async readFile(uri: string) {
     if (this.temporaryFiles.has(uri)) return super.readFile(uri);
     const response = await fetch(uri);
     return new MemoryFile(new Uint8Array(await response.arrayBuffer()));

@@ -72,7 +72,7 @@ export class FakeDocuments implements Documents {
   }
 
   /** A URI that is neither a temporary file nor a base64 data URI has its own text as content. */
-  protected async readFile(uri: string): Promise<MemoryFile> {
+  async readFile(uri: string): Promise<MemoryFile> {
     const temporaryFile = this.temporaryFiles.get(uri);
     if (temporaryFile) return temporaryFile;
     const base64 = uri.split(BASE64_MARKER)[1];

@@ -1,4 +1,5 @@
-import type { ByteSink, InputFile } from '@/domain/backup/files';
+import type { ByteSink } from '@/domain/backup/files';
+import type { InputFile } from '@/types/inputFile';
 
 /** A growable in-memory file. */
 export class MemoryFile implements InputFile, ByteSink {

@@ -1,4 +1,5 @@
-import type { ByteSink, ExportFormat, InputFile } from '@/domain/backup/files';
+import type { ByteSink, ExportFormat } from '@/domain/backup/files';
+import type { InputFile } from '@/types/inputFile';
 
 export type WriteContent = (sink: ByteSink) => Promise<void>;
 

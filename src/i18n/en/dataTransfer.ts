@@ -1,1 +1,84 @@
-export const dataTransfer = {};
+export const dataTransfer = {
+  gear: {
+    kind: { body: 'Camera body', lens: 'Lens', accessory: 'Accessory' },
+    kinds: { body: 'Camera bodies', lens: 'Lenses', accessory: 'Accessories' },
+    condition: { new: 'New', excellent: 'Excellent', good: 'Good', fair: 'Fair', faulty: 'Faulty' },
+    field: {
+      kind: 'Type',
+      brand: 'Brand',
+      model: 'Model',
+      serial: 'Serial number',
+      purchaseDate: 'Purchase date',
+      seller: 'Seller',
+      purchasePrice: 'Purchase price',
+      currentValue: 'Current value',
+      currency: 'Currency',
+      condition: 'Condition',
+      mount: 'Mount',
+      sensorFormat: 'Sensor',
+      megapixels: 'Megapixels',
+      focalMinMm: 'Shortest focal length (mm)',
+      focalMaxMm: 'Longest focal length (mm)',
+      maxAperture: 'Widest aperture',
+      maxApertureTele: 'Widest aperture at the long end',
+      stabilised: 'Stabilised',
+      notes: 'Notes',
+    },
+  },
+  csv: { yes: 'Yes', no: 'No' },
+  report: {
+    title: 'Photographic equipment report',
+    owner: 'Owner',
+    reference: 'Claim or police reference',
+    date: 'Date',
+    items: 'Items',
+    totals: 'Totals',
+    valuedAtPurchasePrice: {
+      one: '1 item has no current value and is counted at its purchase price.',
+      other: '%{count} items have no current value and are counted at their purchase price.',
+    },
+    withoutPurchasePrice: {
+      one: '1 item has no purchase price and counts only towards the current value.',
+      other: '%{count} items have no purchase price and count only towards the current value.',
+    },
+    withoutValue: {
+      one: '1 item has no price or value and is not in the totals.',
+      other: '%{count} items have no price or value and are not in the totals.',
+    },
+    noSerial: 'Not recorded',
+    receiptsInAppendix: { one: 'Receipt in the appendix', other: '%{count} receipts in the appendix' },
+    photosInAppendix: { one: '1 more photo in the appendix', other: '%{count} more photos in the appendix' },
+    appendix: 'Appendix',
+    receiptCaption: 'Receipt, item %{itemNumber}:',
+    photoCaption: 'Photo, item %{itemNumber}:',
+    signature: 'Owner’s signature',
+  },
+  error: {
+    emptyFile:
+      'This file is empty. If it is in a cloud drive, let it finish downloading and choose it again.',
+    notBackup: 'This is not a Fieldstop backup. Choose a ZIP or JSON file that Fieldstop made.',
+    notUtf8:
+      'This is not a Fieldstop backup, or an editor saved it in another text encoding. If you edited it, save it again as UTF-8.',
+    invalidJson: 'This backup is cut short, or an edit broke its JSON. Try another copy of it.',
+    newerVersion: 'A newer version of Fieldstop made this backup. Update the app, then restore it.',
+    invalidField: 'The backup’s “%{field}” is missing or not valid.',
+    invalidRecord: 'In “%{collection}”, record %{position} has a missing or invalid “%{field}”.',
+    duplicateId: 'In “%{collection}”, record %{position} has the same id as an earlier one.',
+    truncatedArchive: 'This ZIP is cut short or damaged. Copy or download it again.',
+    damagedEntry:
+      '“%{name}” in this ZIP is damaged. Try another copy, or unzip this one and restore the JSON file inside it.',
+    encryptedArchive: 'This ZIP has a password. Unzip it, then zip it again without one.',
+    unsupportedCompression:
+      'This ZIP uses a kind of compression that Fieldstop cannot read. Use the original backup.',
+    severalBackups: 'This ZIP holds more than one backup. Zip them separately, then choose one.',
+    tooManyFiles: 'This ZIP holds more files than Fieldstop can read.',
+    tooLarge: {
+      records: 'This is more than the %{limit} of records that a backup can hold.',
+      image: 'An image is larger than the %{limit} that a backup allows.',
+      archive: 'This is more than the %{limit} that a backup can hold.',
+    },
+    noSpace: 'This needs %{required} and your phone has %{free} free. Clear some space and try again.',
+    reportTooLarge:
+      'There are too many photos and receipts for one PDF. Choose fewer items and make two reports.',
+  },
+};

@@ -2,10 +2,11 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
-import type { ExportFormat, InputFile } from '@/domain/backup/files';
+import type { ExportFormat } from '@/domain/backup/files';
 
 import type { Documents, ExportFile, WriteContent } from '../Documents';
 import { getMediaDirectory } from './mediaDirectory';
+import { toInputFile } from './toInputFile';
 
 const SHARE_OPTIONS: Record<ExportFormat, { mimeType: string; UTI: string }> = {
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
@@ -28,25 +29,12 @@ function removeIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Each read opens its own handle, so callers have nothing to close. */
-function toInputFile(file: File): InputFile {
-  return {
-    byteLength: file.size,
-    async readRange(offset, length) {
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = offset;
-        return handle.readBytes(length);
-      } finally {
-        handle.close();
-      }
-    },
-  };
-}
-
-/** Writes under a temporary name and moves the file to `destination` once it is complete. */
-async function writeAtomically(destination: File, writeContent: WriteContent): Promise<void> {
-  const partialFile = new File(Paths.cache, EXPORT_DIRECTORY_NAME, `${destination.name}.partial`);
+/** Writes `partialFile` and moves it to `destination` once it is complete. */
+async function writeAtomically(
+  destination: File,
+  partialFile: File,
+  writeContent: WriteContent,
+): Promise<void> {
   partialFile.create({ intermediates: true, overwrite: true });
   try {
     const handle = partialFile.open(FileMode.WriteOnly);
@@ -60,7 +48,6 @@ async function writeAtomically(destination: File, writeContent: WriteContent): P
     } finally {
       handle.close();
     }
-    destination.parentDirectory.create({ intermediates: true, idempotent: true });
     await partialFile.move(destination, { overwrite: true });
   } catch (error) {
     removeIfPresent(partialFile);
@@ -84,7 +71,7 @@ export function createDeviceDocuments(): Documents {
   return {
     async writeExportFile(name, format, writeContent) {
       const destination = new File(resetExportDirectory(format), name);
-      await writeAtomically(destination, writeContent);
+      await writeAtomically(destination, new File(`${destination.uri}.partial`), writeContent);
       return toExportFile(destination, format);
     },
 
@@ -118,7 +105,10 @@ export function createDeviceDocuments(): Documents {
       return file.exists ? toInputFile(file) : null;
     },
 
-    writeMediaFile: (key, writeContent) => writeAtomically(new File(getMediaDirectory(), key), writeContent),
+    async writeMediaFile(key, writeContent) {
+      const partialFile = new File(Paths.cache, EXPORT_DIRECTORY_NAME, `${key}.partial`);
+      await writeAtomically(new File(getMediaDirectory(), key), partialFile, writeContent);
+    },
 
     getFreeBytes: async () => Paths.availableDiskSpace,
   };

@@ -7,3 +7,24 @@ export const PAPER_SIZES = {
 export const PAGE_MARGIN_PT = 42;
 
 export type PaperSize = keyof typeof PAPER_SIZES;
+
+const LETTER_REGION_CODES = [
+  'US',
+  'CA',
+  'MX',
+  'BZ',
+  'CL',
+  'CO',
+  'CR',
+  'GT',
+  'NI',
+  'PA',
+  'PH',
+  'PR',
+  'SV',
+  'VE',
+];
+
+export function getDefaultPaperSize(regionCode: string | null): PaperSize {
+  return regionCode !== null && LETTER_REGION_CODES.includes(regionCode) ? 'letter' : 'a4';
+}
