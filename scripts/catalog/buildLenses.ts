@@ -32,6 +32,8 @@ interface Lens {
 /** Lensfun's profiles of a lens with a converter attached. */
 const CONVERTER_PATTERN = /\+|converter/;
 
+const LABEL_PATTERN = /^(Canon|Carl|Minolta|Nikon|Sigma|Sony|Tamron|Tokina|Vivitar|Zeiss)\b|^200-500mm/i;
+
 const renameRowSchema = z.object({
   brand: z.string(),
   sourceModel: z.string(),
@@ -56,6 +58,12 @@ function getLensKey(brand: string, name: ParsedLensName): string {
   return [getBrandFamily(brand), ...Object.values(name.optics), getLensSignature(name, brand)].join('/');
 }
 
+/** Most Lensfun names are labels decoded from maker notes; only the others are EXIF values. */
+function getExifNames(item: LensfunItem): string[] {
+  const isLabel = item.exifName === item.englishName || LABEL_PATTERN.test(item.exifName);
+  return isLabel ? [] : [item.exifName];
+}
+
 /** Applies `lensRenames.csv`, in which an empty `model` removes the lens. */
 function readSourceLenses(items: readonly LensfunItem[]): Lens[] {
   const renames = readTable(`${TABLE_DIRECTORY}/lensRenames.csv`, renameRowSchema);
@@ -72,7 +80,7 @@ function readSourceLenses(items: readonly LensfunItem[]): Lens[] {
       brand,
       model,
       mounts: item.mounts,
-      exifNames: [item.exifName],
+      exifNames: getExifNames(item),
       calibrationCropFactor: item.cropFactor,
     };
   });

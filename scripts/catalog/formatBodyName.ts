@@ -23,6 +23,7 @@ const RULES_BY_BRAND: Readonly<Record<string, RewriteRule[]>> = {
   Leica: [
     [/\(?Type? ?(\d+)\)?/, '(Typ $1)'],
     [/ \(Typ (3656|7323|1546)\)| Digital Camera/, ''],
+    [/^D-LUX/, 'D-Lux'],
     [/^M-Monochrom/, 'M Monochrom'],
     [/^M-P$/, 'M-P (Typ 240)'],
     [/^X Vario$/, 'X Vario (Typ 107)'],
@@ -36,7 +37,7 @@ const RULES_BY_BRAND: Readonly<Record<string, RewriteRule[]>> = {
   Olympus: OLYMPUS_RULES,
   'OM System': OLYMPUS_RULES,
   Panasonic: [
-    [/^(Lumix )?DC-L10$/, 'Lumix L10 (DC-L10)'],
+    // The 2007 DSLR keeps its prefix, because a later compact is also called L10.
     [/^(Lumix )?DMC-L10$/, 'Lumix DMC-L10'],
     [/^(?:Lumix )?DM?C-(?!L10$)/, 'Lumix '],
     [/M2ES$/, 'IIE'],

@@ -22,7 +22,7 @@ const APS_C_MARKINGS: Readonly<Record<string, RegExp>> = {
   Pentax: /\bDA\b/,
   Samyang: /\bCS\b/,
   Sigma: /\bDC\b|^(?!.*DG).*\bDN\b/,
-  Sony: /^(E|DT) /,
+  Sony: /(^| )(E|DT) /,
   Tamron: /Di (II|III-A)\b/,
   Tokina: /\b(DX|CF)\b/,
   Zeiss: /^Touit/,

@@ -1,7 +1,7 @@
 import type { CatalogEntry, GearDraft } from '@/types/catalog';
 import { gearSpecificationSchema } from '@/types/gear';
 
-type GearDescription = Omit<CatalogEntry, 'id' | 'exifNames'> & { id?: string };
+export type GearDescription = Omit<CatalogEntry, 'id' | 'exifNames'> & { id?: string };
 
 /** Returns an unsaved gear item with the name and specification of `entry`. */
 export function createGearDraft(entry: GearDescription, currency: string): GearDraft {

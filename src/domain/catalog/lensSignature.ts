@@ -94,3 +94,8 @@ export function getLensSignature(name: ParsedLensName, brand: string): string {
 export function findTamronCode(name: ParsedLensName): string | undefined {
   return /\b[abcf]\d{3}(?!\d)/.exec(name.suffix.toLowerCase())?.[0];
 }
+
+/** Returns true for `E 25mm F2`, the name that a Sony body gives to many third-party lenses. */
+export function isSonyFallbackName({ prefix, suffix }: ParsedLensName): boolean {
+  return prefix === 'E' && suffix === '';
+}

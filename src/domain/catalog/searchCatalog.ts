@@ -5,6 +5,8 @@ import { normalizeSearchText } from '../text/normalizeSearchText';
 import { getSearchIndex, removeSeparators, type SearchDocument } from './searchIndex';
 
 const DEFAULT_RESULT_LIMIT = 50;
+/** A query with more matches is too broad for ranking to help, so the search stops there. */
+const MAX_RANKED_MATCH_COUNT = 300;
 const MAX_QUERY_LENGTH = 100;
 const SCORES = { keyword: 1, prefix: 3, word: 5, phrase: 2, bodyName: 2 } as const;
 
@@ -22,16 +24,17 @@ interface SearchTerm {
 }
 
 function createTerm(compactText: string): SearchTerm {
-  const characters = [...compactText].map((character) => (character === '.' ? '\\.' : character));
-  const body = characters.join('[^a-z\\d.|]*');
+  const [first, ...others] = [...compactText].map((character) => (character === '.' ? '\\.' : character));
+  const rest = others.map((character) => `[^a-z\\d.|]*${character}`).join('');
   const startsWithDigit = /^\d/.test(compactText);
-  const start = startsWithDigit ? '(?<!\\d|\\d\\.)' : '(?<![a-z])';
-  const wordStart = startsWithDigit ? '(?<!\\d|\\d[.-])' : start;
+  // Each lookbehind follows the first character, so that the engine can skip ahead to that character.
+  const start = `${first}(?<!${startsWithDigit ? '\\d\\.?' : '[a-z]'}.)`;
+  const wordStart = startsWithDigit ? `${first}(?<!\\d[.-]?.)` : start;
   const wordEnd = /\d$/.test(compactText) ? '(?![.-]?\\d)' : '(?![a-z])';
   return {
     compactText,
-    prefixPattern: new RegExp(start + body),
-    wordPattern: new RegExp(wordStart + body + wordEnd),
+    prefixPattern: new RegExp(start + rest),
+    wordPattern: new RegExp(wordStart + rest + wordEnd),
   };
 }
 
@@ -48,6 +51,7 @@ function splitQuery(query: string): string[] {
 
 /** Returns 0 unless `document` matches every term. */
 function scoreTerms(document: SearchDocument, terms: readonly SearchTerm[]): number {
+  if (!terms.every((term) => document.compactText.includes(term.compactText))) return 0;
   let score = 0;
   for (const term of terms) {
     if (term.prefixPattern.test(document.names)) {
@@ -77,19 +81,22 @@ export function searchCatalog(
   query: string,
   { kind, limit = DEFAULT_RESULT_LIMIT }: SearchOptions = {},
 ): CatalogEntry[] {
-  let documents = getSearchIndex(catalog).filter(({ entry }) => !kind || entry.kind === kind);
-  if (query.trim() === '') return documents.slice(0, limit).map(({ entry }) => entry);
+  const documents = getSearchIndex(catalog);
+  if (query.trim() === '') return catalog.filter((entry) => !kind || entry.kind === kind).slice(0, limit);
 
-  const terms = splitQuery(query).map(createTerm);
-  for (const term of terms) {
-    documents = documents.filter(({ compactText }) => compactText.includes(term.compactText));
-  }
-  const phrase = terms.map((term) => term.compactText).join('');
+  const words = splitQuery(query);
+  const terms = words.map(createTerm);
+  const phrase = words.join('');
+  const longestWord = words.reduce((longest, word) => (word.length > longest.length ? word : longest), '');
   const entriesByScore: CatalogEntry[][] = [];
+  let remainingCount = Math.max(limit, MAX_RANKED_MATCH_COUNT);
   for (const document of documents) {
+    if (!document.compactText.includes(longestWord) || (kind && document.entry.kind !== kind)) continue;
     const termScore = scoreTerms(document, terms);
     if (termScore === 0) continue;
     (entriesByScore[termScore + scorePhrase(document, phrase)] ??= []).push(document.entry);
+    remainingCount -= 1;
+    if (remainingCount === 0) break;
   }
   return entriesByScore.reverse().flat().slice(0, limit);
 }
