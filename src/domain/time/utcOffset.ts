@@ -112,3 +112,9 @@ export function getUtcOffsetMs(time: number, timeZone: string): number {
   if (!getOffsetMs) throw new RangeError(`timeZone must be a supported IANA name, got "${timeZone}"`);
   return getOffsetMs(time);
 }
+
+/** Compares two zone names. A phone can report the former name of a renamed zone. */
+export function isSameTimeZone(leftTimeZone: string, rightTimeZone: string): boolean {
+  const getComparableName = (timeZone: string) => EQUIVALENT_TIME_ZONES[timeZone] ?? timeZone;
+  return getComparableName(leftTimeZone) === getComparableName(rightTimeZone);
+}

@@ -1,5 +1,5 @@
 import { HOUR_MS } from '../durations';
-import { getUtcOffsetMs, isTimeZoneSupported } from '../utcOffset';
+import { getUtcOffsetMs, isSameTimeZone, isTimeZoneSupported } from '../utcOffset';
 
 const JANUARY_TIME = Date.parse('2027-01-15T12:00:00Z');
 
@@ -45,4 +45,11 @@ test('later lookups on the same day do not call Intl', () => {
   const formatToParts = jest.spyOn(Intl.DateTimeFormat.prototype, 'formatToParts');
   getUtcOffsetMs(JANUARY_TIME + HOUR_MS, 'Europe/Paris');
   expect(formatToParts).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Asia/Kolkata', 'Asia/Calcutta', true],
+  ['Europe/Lisbon', 'Europe/London', false],
+])('whether %s and %s are the same zone is %s', (leftTimeZone, rightTimeZone, expected) => {
+  expect(isSameTimeZone(leftTimeZone, rightTimeZone)).toBe(expected);
 });
