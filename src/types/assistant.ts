@@ -83,7 +83,8 @@ export const assistantInputsSchema = z.object({
   measuredExpComp: z.number().finite().optional(),
   /** Histogram findings of scene analysis. */
   scene: z.object({ isBacklit: z.boolean(), hasClippedHighlights: z.boolean() }).optional(),
-  protectsHighlights: z.boolean().optional(),
+  /** Darkens the exposure to keep highlight detail. */
+  highlightShiftEv: z.number().min(-3).max(0).optional(),
   /** Strength of the fitted ND filter. */
   ndStops: z.number().finite().nonnegative().optional(),
   /** Values fixed by the user. The remaining values balance the exposure. */

@@ -8,7 +8,6 @@ import type { CompensationTerm, Explained } from './types';
 
 const MID_GREY_REFLECTANCE_PCT = 18;
 const BACKLIGHT_EV = 1;
-const HIGHLIGHT_PROTECTION_EV = -2 / 3;
 const STYLE_OFFSETS_EV = { bright: 2 / 3, moody: -2 / 3 };
 
 interface Compensation {
@@ -36,7 +35,8 @@ function getCreativeOffsets(inputs: AssistantInputs): CompensationTerm[] {
   const terms: CompensationTerm[] = [];
   if (isSubjectBacklit(inputs)) terms.push({ cause: 'backlight', value: BACKLIGHT_EV });
   if (inputs.style !== 'neutral') terms.push({ cause: inputs.style, value: STYLE_OFFSETS_EV[inputs.style] });
-  if (inputs.protectsHighlights) terms.push({ cause: 'highlights', value: HIGHLIGHT_PROTECTION_EV });
+  if (inputs.highlightShiftEv)
+    terms.push({ cause: 'highlights', value: roundToThirdStop(inputs.highlightShiftEv) });
   return terms;
 }
 

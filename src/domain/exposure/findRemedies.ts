@@ -76,12 +76,12 @@ export function findUnderexposureRemedies(problem: ExposureProblem, solution: Ex
   ];
 }
 
-/** Returns the total filter strength that removes the overexposure, or undefined at night. */
+/** Returns the total filter strength that removes the overexposure, or undefined for a night sky. */
 export function findNdStops(
   { input, plan }: ExposureProblem,
   { errorEv }: ExposureSolution,
 ): number | undefined {
-  if (plan.rule === 'nightSky' || plan.rule === 'moon') return undefined;
+  if (plan.rule === 'nightSky') return undefined;
   return Math.ceil((input.ndStops ?? 0) + errorEv - MAX_EXPOSURE_ERROR_EV);
 }
 

@@ -34,14 +34,14 @@ interface TipContext extends ExposureProblem {
 
 type TipRule = (context: TipContext) => Message | undefined;
 
-const findGenericGearTip: TipRule = ({ input, optics }) => {
+function findGenericGearTip({ input, optics }: TipContext): Message | undefined {
   const hasLens = getActiveLens(input.body, input.lens) !== undefined;
   if (input.body && hasLens && optics.hasKnownAperture && optics.focalRange) return undefined;
   if (!input.body) return { key: `exposure.tip.genericGear.${hasLens ? 'body' : 'bodyAndLens'}` };
   return { key: `exposure.tip.genericGear.${hasLens ? 'incompleteLens' : 'lens'}` };
-};
+}
 
-const findHyperfocalTip: TipRule = ({ input, optics, plan, exposure }) => {
+function findHyperfocalTip({ input, optics, plan, exposure }: TipContext): Message | undefined {
   if (
     !includesSky(input.subject) ||
     input.intent === 'shallowDoF' ||
@@ -58,9 +58,9 @@ const findHyperfocalTip: TipRule = ({ input, optics, plan, exposure }) => {
       nearLimit: formatLength(distanceM / 2, distanceUnit),
     },
   };
-};
+}
 
-const findPinpointStarsTip: TipRule = ({ input, optics, plan, exposure }) => {
+function findPinpointStarsTip({ input, optics, plan, exposure }: TipContext): Message | undefined {
   if (plan.rule !== 'nightSky') return undefined;
   const npfShutterS = computeNpfShutterS(
     optics,
@@ -69,9 +69,9 @@ const findPinpointStarsTip: TipRule = ({ input, optics, plan, exposure }) => {
   );
   const shutter = formatShutterDuration(roundDownToScale(optics.scales.shutterS, npfShutterS));
   return { key: 'exposure.tip.pinpointStars', params: { shutter } };
-};
+}
 
-const findPortraitFocalLengthTip: TipRule = ({ input, optics }) => {
+function findPortraitFocalLengthTip({ input, optics }: TipContext): Message | undefined {
   if (input.subject !== 'portrait') return undefined;
   const idealMm = Math.round(SUBJECT_DEFAULTS.portrait.focalMm / optics.cropFactor);
   const focalMm = clamp(idealMm, optics.focalRange?.minMm ?? idealMm, optics.focalRange?.maxMm ?? idealMm);
@@ -79,9 +79,9 @@ const findPortraitFocalLengthTip: TipRule = ({ input, optics }) => {
     key: `exposure.tip.portraitFocalLength.${focalMm === idealMm ? 'ideal' : 'nearest'}`,
     params: { focalMm, idealMm },
   };
-};
+}
 
-const findDepthOfFieldTip: TipRule = ({ input, optics, exposure }) => {
+function findDepthOfFieldTip({ input, optics, exposure }: TipContext): Message | undefined {
   if (input.subject !== 'portrait') return undefined;
   const { distanceUnit = 'metric' } = input;
   const isGroup = input.intent === 'deepDoF';
@@ -92,37 +92,41 @@ const findDepthOfFieldTip: TipRule = ({ input, optics, exposure }) => {
     key: `exposure.tip.depthOfField.${isGroup ? 'group' : 'single'}`,
     params: { distance: formatLength(distanceM, distanceUnit), depth: formatLength(depthM, distanceUnit) },
   };
-};
+}
 
-const findFlickerTip: TipRule = ({ light, exposure }) => {
+function findFlickerTip({ light, exposure }: TipContext): Message | undefined {
   const isLampLit = light.light === 'indoor' || (light.light === 'night' && light.ev100.value > 3);
   return isLampLit && exposure.shutterS < FLICKER_PERIOD_S ? { key: 'exposure.tip.flicker' } : undefined;
-};
+}
 
-const findTripodTip: TipRule = ({ input, plan, exposure }) => {
+function findTripodTip({ input, plan, exposure }: TipContext): Message | undefined {
   if (input.support === 'tripod')
     return exposure.shutterS > 1 / 30 ? { key: 'exposure.tip.tripod.selfTimer' } : undefined;
   if (plan.rule === 'moon') return { key: 'exposure.tip.tripod.moon' };
   const isStaticScene = plan.rule === 'sharp' && plan.shutterLimits.every(({ risk }) => risk === 'tripod');
   return isStaticScene && exposure.iso >= 800 ? { key: 'exposure.tip.tripod.lowerIso' } : undefined;
-};
+}
 
-const findInBodyStabilisationTip: TipRule = ({ input, optics, plan }) =>
-  optics.hasInBodyStabilisation && input.support === 'handheld' && plan.rule === 'sharp'
+function findInBodyStabilisationTip({ input, optics, plan }: TipContext): Message | undefined {
+  return optics.hasInBodyStabilisation && input.support === 'handheld' && plan.rule === 'sharp'
     ? {
         key: `exposure.tip.inBodyStabilisation.${plan.shutterLimits.some(({ risk }) => risk === 'motionBlur') ? 'moving' : 'still'}`,
       }
     : undefined;
+}
 
-const findLightDirectionTip: TipRule = ({ input }) => {
+function findLightDirectionTip({ input }: TipContext): Message | undefined {
   const direction = input.expert?.lightDir;
   return direction && { key: `exposure.tip.lightDirection.${direction}` };
-};
+}
 
-const findBracketingTip: TipRule = ({ input }) =>
-  input.scene?.isBacklit && includesSky(input.subject) ? { key: 'exposure.tip.bracketing' } : undefined;
+function findBracketingTip({ input }: TipContext): Message | undefined {
+  return input.scene?.isBacklit && includesSky(input.subject)
+    ? { key: 'exposure.tip.bracketing' }
+    : undefined;
+}
 
-const findWeatherTip: TipRule = ({ input, plan, light }) => {
+function findWeatherTip({ input, plan, light }: TipContext): Message | undefined {
   const { weather, distanceUnit = 'metric' } = input;
   if (!weather || light.light === 'indoor') return undefined;
   const { precipProbPct, cloudCoverPct, visibilityKm, windKmh, tempC } = weather;
@@ -139,7 +143,7 @@ const findWeatherTip: TipRule = ({ input, plan, light }) => {
     return { key: 'exposure.tip.weather.wind', params: { speed: formatSpeed(windKmh, distanceUnit) } };
   }
   return tempC !== null && tempC <= 0 ? { key: 'exposure.tip.weather.frost' } : undefined;
-};
+}
 
 /** In display order. */
 const TIP_RULES: [AdviceTip['type'], TipRule][] = [

@@ -15,6 +15,7 @@ import { getOverriddenSettings, type ExposureProblem, type ExposureSolution } fr
 import type { AdviceWarning } from './types';
 
 const MAX_REMEDY_COUNT = 2;
+const HIGHLIGHT_PROTECTION_EV = -2 / 3;
 /** A raw file can be brightened by this much with little visible noise. */
 const MAX_RECOVERABLE_EV = 1.5;
 /** Panning is done by hand at shutter speeds up to this duration. */
@@ -87,14 +88,17 @@ function findShutterWarnings(problem: ExposureProblem, shutterS: number): Advice
 }
 
 function findHighlightWarnings({ input }: ExposureProblem): AdviceWarning[] {
-  if (!input.scene?.hasClippedHighlights || input.protectsHighlights) return [];
+  if (!input.scene?.hasClippedHighlights || input.highlightShiftEv) return [];
   return [
     {
       type: 'clippedHighlights',
       title: { key: 'exposure.warning.clippedHighlights.title' },
       message: { key: 'exposure.warning.clippedHighlights.message' },
       remedies: [
-        { label: { key: 'exposure.remedy.protectHighlights' }, changes: { protectsHighlights: true } },
+        {
+          label: { key: 'exposure.remedy.protectHighlights' },
+          changes: { highlightShiftEv: HIGHLIGHT_PROTECTION_EV },
+        },
       ],
     },
   ];

@@ -68,5 +68,6 @@ export function validateAdviceInput(input: AdviceInput): void {
   assertInRange('moonIllumination', input.moonIllumination, 0, 1);
   assertInRange('measuredEv100', input.measuredEv100, -Infinity, Infinity);
   assertInRange('measuredExpComp', input.measuredExpComp, -Infinity, Infinity);
+  assertInRange('highlightShiftEv', input.highlightShiftEv, -3, 0);
   assertInRange('ndStops', input.ndStops, 0, Infinity);
 }

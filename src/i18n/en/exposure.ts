@@ -1,4 +1,4 @@
-import { exposureRemedies, exposureTips, exposureWarnings } from './exposureNotes';
+import { exposureRemedies, exposureTips, exposureWarnings, moonNotes } from './exposureNotes';
 import { exposureReasons } from './exposureReasons';
 
 export const exposure = {
@@ -99,4 +99,5 @@ export const exposure = {
   warning: exposureWarnings,
   remedy: exposureRemedies,
   tip: exposureTips,
+  moonNote: moonNotes,
 };

@@ -80,3 +80,24 @@ export const exposureTips = {
     frost: 'Batteries fade in frost. Keep a spare in a warm pocket.',
   },
 };
+
+export const moonNotes = {
+  noDarkness: {
+    title: 'No full darkness tonight',
+    message: 'The sun stays too close to the horizon, so faint stars will not show.',
+  },
+  faint: {
+    title: 'The Moon is only %{percent}% lit',
+    message: 'The sky is dark from %{start} until %{end}.',
+  },
+  belowHorizon: { title: 'The Moon stays down', message: 'The sky is dark from %{start} until %{end}.' },
+  untilMoonset: { title: 'The Moon sets at %{start}', message: 'The sky is darkest from then until %{end}.' },
+  fromMoonrise: {
+    title: 'The Moon rises at %{end}',
+    message: 'The sky is darkest from %{start} until then.',
+  },
+  throughout: {
+    title: 'The Moon is up all night, %{percent}% lit',
+    message: 'It will wash out faint stars. Choose Moonlit land as the light to expose for it.',
+  },
+};
