@@ -1,4 +1,5 @@
 import { cacheModels } from '@/domain/scene/cacheModels';
+import { convertToRgb } from '@/domain/scene/convertToRgb';
 import { SCENE_IMAGE_SIZE, type SceneImage } from '@/domain/scene/types';
 import type { SceneModels } from '@/services/SceneModels';
 
@@ -12,7 +13,7 @@ async function readImage(uri: string): Promise<SceneImage> {
   context.imageSmoothingQuality = 'high';
   context.drawImage(bitmap, 0, 0, SCENE_IMAGE_SIZE, SCENE_IMAGE_SIZE);
   const { data } = context.getImageData(0, 0, SCENE_IMAGE_SIZE, SCENE_IMAGE_SIZE);
-  const pixels = Uint8Array.from(data.filter((_, index) => index % 4 !== 3));
+  const pixels = convertToRgb(data, 'RGBA');
   return { pixels, aspectRatio: bitmap.width / bitmap.height };
 }
 

@@ -28,6 +28,8 @@ const CLASSIFIER_WEIGHT = 5.5;
 const NEUTRAL_SHARE = 0.2;
 /** Log-odds of "none of the labels", which lowers every confidence when no evidence is strong. */
 const UNKNOWN_LOG_ODDS = 0;
+/** Understates the confidence on purpose: asking for the subject costs one tap, and a wrong subject misleads. */
+const CONFIDENCE_TEMPERATURE = 2;
 
 /** 0 at `zeroAt`, 1 at `oneAt`, linear between and constant outside. */
 function computeRamp(value: number, zeroAt: number, oneAt: number): number {
@@ -50,7 +52,7 @@ function weighClasses({ classShares }: SceneSignals): LabelWeights {
 function weighFace({ face }: SceneSignals): LabelWeights {
   const presence = computeRamp(face.probability, 0.45, 0.8);
   const closeness = computeRamp(Math.sqrt(Math.abs(face.width * face.height)), 0.04, 0.15);
-  return { portrait: presence * (4 + 4 * closeness) - 1, sport: 3 * presence * (1 - closeness) };
+  return { portrait: presence * (4 + 6 * closeness) - 1, sport: 3 * presence * (1 - closeness) };
 }
 
 function weighStructure({ structure }: SceneSignals): LabelWeights {
@@ -63,7 +65,7 @@ function weighStructure({ structure }: SceneSignals): LabelWeights {
   return {
     nightSky: -6 + 8 * stars + 5 * darkness - 3 * verticals,
     // A crescent is not compact, so an empty dark frame counts too.
-    moon: -9 + plainSky * disc * (7 + 4 * darkness) + darkness * (3 + 4 * emptySky) * (1 - stars),
+    moon: -9 + plainSky * disc * (7 + 4 * darkness) + darkness * (3 + 6 * emptySky) * (1 - stars),
     architecture: 2.5 * verticals,
     landscape: -1.5 * verticals - 1.5 * darkness,
   };
@@ -102,7 +104,9 @@ export function rankLabels(signals: SceneSignals): SceneCandidate[] {
   );
   const labelOdds = SCENE_LABELS.map((label) => ({
     label,
-    odds: Math.exp(evidence.reduce((sum, logOdds) => sum + (logOdds[label] ?? 0), 0)),
+    odds: Math.exp(
+      evidence.reduce((sum, logOdds) => sum + (logOdds[label] ?? 0), 0) / CONFIDENCE_TEMPERATURE,
+    ),
   }));
   const totalOdds = labelOdds.reduce((sum, { odds }) => sum + odds, Math.exp(UNKNOWN_LOG_ODDS));
   return labelOdds

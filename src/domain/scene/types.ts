@@ -18,7 +18,7 @@ export interface InferenceModel {
 
 /** The platform's pixel decoder and model runtime. */
 export interface SceneRuntime {
-  /** Decodes the image at `uri` and applies its EXIF orientation. */
+  /** Decodes the JPEG at `uri`. The app passes the output of `ImageResizer`, which is already upright. */
   readImage(uri: string): Promise<SceneImage>;
   /** Loads the model on the first call and reuses it. A call after a rejection loads it again. */
   loadModel(name: SceneModelName): Promise<InferenceModel>;

@@ -1,0 +1,36 @@
+import { IMAGENET_GROUPS } from '../imageNetGroups';
+import { parseClassIndexes, scoreClasses } from '../scoreClasses';
+
+function getTopLabel(logitsByClass: Record<number, number>): string | undefined {
+  const logits = Uint8Array.from({ length: 1001 }, (_, classIndex) => logitsByClass[classIndex] ?? 60);
+  return Object.entries(scoreClasses(logits)).sort((left, right) => right[1] - left[1])[0]?.[0];
+}
+
+describe('scoreClasses', () => {
+  it('assigns a class to at most one group', () => {
+    const classIndexes = Object.values(IMAGENET_GROUPS).flatMap(({ classes }) => parseClassIndexes(classes));
+    expect(new Set(classIndexes).size).toBe(classIndexes.length);
+  });
+
+  it.each([
+    ['golden retriever', 208, 'pet'],
+    ['red fox', 278, 'wildlife'],
+    ['bee', 310, 'macro'],
+    ['church', 498, 'architecture'],
+    ['sports car', 818, 'vehicle'],
+    ['pizza', 964, 'food'],
+    ['valley', 980, 'landscape'],
+    ['ballplayer', 982, 'sport'],
+    ['groom', 983, 'portrait'],
+  ])('maps %s (%i) to %s', (_name, classIndex, expectedLabel) => {
+    expect(getTopLabel({ [classIndex]: 230 })).toBe(expectedLabel);
+  });
+
+  it('prefers several plausible classes of one label to one stronger class', () => {
+    expect(getTopLabel({ 498: 190, 971: 175, 976: 175, 979: 175, 980: 175 })).toBe('landscape');
+  });
+
+  it('rejects the output of another model', () => {
+    expect(() => scoreClasses(new Uint8Array(1000))).toThrow('1001 values, got 1000');
+  });
+});
