@@ -1,6 +1,6 @@
-import { PHOTO_METERING_MODES } from '@/types/photo';
+import { type LensInfo, PHOTO_METERING_MODES } from '@/types/photo';
 
-import type { LensInfo, PhotoMetadata } from './photoMetadata';
+import type { PhotoMetadata } from './photoMetadata';
 import type { RawTags } from './tags';
 
 type Range = readonly [minimum: number, maximum: number];

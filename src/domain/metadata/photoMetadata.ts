@@ -1,4 +1,4 @@
-import type { PhotoMeteringMode } from '@/types/photo';
+import type { LensInfo, PhotoMeteringMode } from '@/types/photo';
 
 export const PHOTO_FORMATS = [
   'JPEG',
@@ -19,16 +19,6 @@ export const PHOTO_FORMATS = [
 ] as const;
 
 export type PhotoFormat = (typeof PHOTO_FORMATS)[number];
-
-/** The EXIF LensSpecification tag, under the field names of a gear item. */
-export interface LensInfo {
-  focalMinMm: number;
-  focalMaxMm: number;
-  /** Widest f-number at `focalMinMm`. */
-  maxAperture: number | null;
-  /** Widest f-number at `focalMaxMm`. */
-  maxApertureTele: number | null;
-}
 
 /** A field is null where the photo lacks it or holds a placeholder. */
 export interface PhotoMetadata {
