@@ -116,10 +116,13 @@ function isComplete(body: Body): boolean {
 }
 
 /** Interchangeable-lens bodies get the nominal crop factor that photographers calculate with. */
-function roundCropFactor({ cropFactor, mount }: Body): number | undefined {
+function roundCropFactor({ brand, cropFactor, mount }: Body): number | undefined {
   if (cropFactor === undefined) return undefined;
-  const scale = cropFactor >= 0.95 && (mount || cropFactor < 1.05) ? 10 : 100;
-  return Math.round(cropFactor * scale) / scale;
+  if (getSensorFormat(cropFactor) === 'FF') return 1;
+  if (!mount || cropFactor < 1) return Math.round(cropFactor * 100) / 100;
+  // The source has 1.55 or 1.56 for some sensors that their makers rate as 1.5.
+  if (brand !== 'Canon' && cropFactor > 1.5 && cropFactor < 1.6) return 1.5;
+  return Math.round(cropFactor * 10) / 10;
 }
 
 /** The first row of `stabilisation.csv` whose pattern matches decides; `*` matches any text. */

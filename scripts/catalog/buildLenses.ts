@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { getBrandFamily } from '@/domain/catalog/bodyNames';
 import { getSensorFormat } from '@/domain/catalog/getSensorFormat';
-import { getLensSignature, mentionsBrand } from '@/domain/catalog/lensSignature';
+import { findTamronCode, getLensSignature, mentionsBrand } from '@/domain/catalog/lensSignature';
 import { getMountRank } from '@/domain/catalog/mounts';
 import { hasStabiliserMarking, parseLensName, type ParsedLensName } from '@/domain/catalog/parseLensName';
 import type { BundledCatalogEntry } from '@/types/catalog';
@@ -55,7 +55,8 @@ function parseModel(model: string): ParsedLensName {
 }
 
 function getLensKey(brand: string, name: ParsedLensName): string {
-  return [getBrandFamily(brand), ...Object.values(name.optics), getLensSignature(name, brand)].join('/');
+  const signature = getLensSignature(name, brand);
+  return [getBrandFamily(brand), ...Object.values(name.optics), signature, findTamronCode(name)].join('/');
 }
 
 /** Most Lensfun names are labels decoded from maker notes; only the others are EXIF values. */

@@ -2,9 +2,9 @@ import type { GearSpecification } from '@/types/gear';
 
 import type { PhotoGearFields } from './gearMatch';
 import { getSensorFormat } from './getSensorFormat';
-import { readLensOptics } from './readLensOptics';
+import { readLensOptics, roundToHundredth } from './readLensOptics';
 
-/** No interchangeable-lens body that is missing from the catalogue has a smaller sensor. */
+/** The catalogue lists the interchangeable-lens bodies with smaller sensors (Nikon 1, Pentax Q). */
 const MAX_SYSTEM_CROP_FACTOR = 2.5;
 const MIN_SYSTEM_FOCAL_MM = 6;
 
@@ -15,7 +15,7 @@ const COMPACT_MODELS =
   /PowerShot|IXUS|IXY|Coolpix|FinePix|DiMAGE|Optio|\b(DSC|TG|WG|EX)-|\bDM?C-(FZ|LX|TZ|ZS)|\bX100|\bGR\b|\bQ\d|-Lux/i;
 
 /** Returns true for a phone's own lens name: `iPhone 15 Pro back triple camera 6.765mm f/1.78`. */
-export function isPhoneLensName(lensName: string | null | undefined): boolean {
+function isPhoneLensName(lensName: string | null | undefined): boolean {
   return /\b(back|front|rear)\b.*\bcamera\b/i.test(lensName ?? '');
 }
 
@@ -42,8 +42,8 @@ function describeBuiltInLens(photo: PhotoGearFields): GearSpecification {
   const optics = readLensOptics(photo);
   if (optics && !isPhone(photo)) return optics;
   if (!photo.focalMm) return {};
-  const focalMm = Math.round(photo.focalMm * 100) / 100;
-  const maxAperture = isPhone(photo) && photo.aperture ? Math.round(photo.aperture * 100) / 100 : undefined;
+  const focalMm = roundToHundredth(photo.focalMm);
+  const maxAperture = isPhone(photo) && photo.aperture ? roundToHundredth(photo.aperture) : undefined;
   return { focalMinMm: focalMm, focalMaxMm: focalMm, maxAperture };
 }
 

@@ -43,7 +43,7 @@ export interface NewGearMatch {
 }
 
 /** The photo names no lens; these fit its mount, focal length and aperture. */
-export interface CandidateGearMatch {
+interface CandidateGearMatch {
   status: 'candidates';
   candidates: CatalogEntry[];
 }

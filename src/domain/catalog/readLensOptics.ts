@@ -1,8 +1,8 @@
 import type { PhotoGearFields } from './gearMatch';
 import { parseLensName, type LensOptics } from './parseLensName';
 
-/** LensInfo holds rationals such as 2.799999. */
-function roundToHundredth(value: number): number {
+/** EXIF holds rationals such as 2.799999. */
+export function roundToHundredth(value: number): number {
   return Math.round(value * 100) / 100;
 }
 

@@ -27,8 +27,10 @@ function createTerm(compactText: string): SearchTerm {
   const [first, ...others] = [...compactText].map((character) => (character === '.' ? '\\.' : character));
   const rest = others.map((character) => `[^a-z\\d.|]*${character}`).join('');
   const startsWithDigit = /^\d/.test(compactText);
+  // `iii` may follow a digit, as in `Z6III`; `x100` may not, or it would match `907X 100C`.
+  const excludedBeforeLetter = /\d/.test(compactText) ? '[a-z\\d]' : '[a-z]';
   // Each lookbehind follows the first character, so that the engine can skip ahead to that character.
-  const start = `${first}(?<!${startsWithDigit ? '\\d\\.?' : '[a-z]'}.)`;
+  const start = `${first}(?<!${startsWithDigit ? '\\d\\.?' : excludedBeforeLetter}.)`;
   const wordStart = startsWithDigit ? `${first}(?<!\\d[.-]?.)` : start;
   const wordEnd = /\d$/.test(compactText) ? '(?![.-]?\\d)' : '(?![a-z])';
   return {

@@ -25,7 +25,7 @@ const MOUNT_SYNONYMS: Readonly<Record<string, string>> = {
 };
 const KIND_KEYWORDS = { body: 'camera body', lens: 'lens', accessory: 'accessory' } as const;
 const ROMAN_NUMERALS = ['i', 'ii', 'iii', 'iv', 'v', 'vi', 'vii'];
-const VERSION_PATTERN = /(?: mark | |(\d))(vii|vi|iv|v|iii|ii)(?![a-z])/;
+const VERSION_PATTERN = /(?: mark | |(\d))(vii|vi|iv|v|iii|ii)(?=[aesx]?\b)/;
 
 const indexCache = new WeakMap<readonly CatalogEntry[], SearchDocument[]>();
 
@@ -40,7 +40,8 @@ function getVersionSpellings(model: string): string {
   const [, lastDigit = '', numeral = ''] = match;
   const stem = model.slice(0, match.index) + lastDigit;
   const version = ROMAN_NUMERALS.indexOf(numeral) + 1;
-  return `${stem} ${numeral}|${stem} ${version}|${stem} m${version}|`;
+  const rest = model.slice(match.index + match[0].length);
+  return [numeral, version, `m${version}`].map((spelling) => `${stem} ${spelling}${rest}|`).join('');
 }
 
 function createDocument(entry: CatalogEntry): SearchDocument {
