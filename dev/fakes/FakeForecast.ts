@@ -1,8 +1,8 @@
+import { HOUR_MS } from '@/domain/time/durations';
 import { type Forecast, ForecastError, type ForecastFailure } from '@/services/Forecast';
 import type { Coordinates } from '@/types/common';
 import type { WeatherSnapshot } from '@/types/weather';
 
-const HOUR_MS = 3_600_000;
 const HOUR_COUNT = 8 * 24;
 
 function getWeatherCode(cloudCoverPct: number): number {

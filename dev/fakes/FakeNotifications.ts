@@ -10,7 +10,6 @@ export class FakeNotifications implements Notifications {
   hasExactAlarmSetting = false;
   /** Thrown by `schedule` while set. */
   scheduleError: Error | null = null;
-  scheduleCallCount = 0;
   exactAlarmSettingsOpenCount = 0;
 
   private readonly notificationsById = new Map<string, ReminderNotification>();
@@ -45,13 +44,14 @@ export class FakeNotifications implements Notifications {
     return [...this.notificationsById.keys()];
   }
 
-  async schedule(notification: ReminderNotification): Promise<void> {
-    this.scheduleCallCount += 1;
+  async schedule(notifications: readonly ReminderNotification[]): Promise<void> {
     if (this.scheduleError) throw this.scheduleError;
-    if (!this.notificationsById.has(notification.id) && this.notificationsById.size >= IOS_PENDING_LIMIT) {
-      throw new RangeError(`pending notification count must be <= ${IOS_PENDING_LIMIT}`);
+    notifications.forEach((notification) => this.notificationsById.set(notification.id, notification));
+    if (this.notificationsById.size > IOS_PENDING_LIMIT) {
+      throw new RangeError(
+        `pending count must be <= ${IOS_PENDING_LIMIT}, got ${this.notificationsById.size}`,
+      );
     }
-    this.notificationsById.set(notification.id, notification);
   }
 
   async cancel(id: string): Promise<void> {

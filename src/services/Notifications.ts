@@ -17,8 +17,8 @@ export interface Notifications {
   /** Resolves when the user returns from the system's exact alarm screen. */
   openExactAlarmSettings(): Promise<void>;
   getScheduledIds(): Promise<string[]>;
-  /** Replaces a pending notification that has the same `id`. */
-  schedule(notification: ReminderNotification): Promise<void>;
+  /** Each notification replaces a pending one that has the same `id`. */
+  schedule(notifications: readonly ReminderNotification[]): Promise<void>;
   cancel(id: string): Promise<void>;
   /** Reports each tapped notification once, including one that launched the app. Returns an unsubscribe function. */
   onOpen(listener: (reminderId: string) => void): () => void;

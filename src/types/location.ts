@@ -12,5 +12,15 @@ export const geoLocationSchema = z.object({
 
 export const savedLocationSchema = entitySchema.merge(geoLocationSchema);
 
+/** The location that Home shows. It is local to the device and is not synced. */
+export const locationSelectionSchema = z.object({
+  location: geoLocationSchema.nullable(),
+  /** While true, the device position replaces `location`. */
+  followsDevice: z.boolean(),
+  /** The saved location that `location` was copied from. */
+  savedLocationId: z.string().nullable(),
+});
+
+export type LocationSelection = z.infer<typeof locationSelectionSchema>;
 export type GeoLocation = z.infer<typeof geoLocationSchema>;
 export type SavedLocation = z.infer<typeof savedLocationSchema>;

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { timestampSchema } from './common';
+import { latitudeSchema, longitudeSchema, timestampSchema } from './common';
 
 const percentageSchema = z.number().min(0).max(100);
 
@@ -17,3 +17,13 @@ export const weatherSnapshotSchema = z.object({
 });
 
 export type WeatherSnapshot = z.infer<typeof weatherSnapshotSchema>;
+
+/** The forecast of one location. `lat` and `lon` are rounded to 2 decimals. */
+export const forecastCacheSchema = z.object({
+  lat: latitudeSchema,
+  lon: longitudeSchema,
+  fetchedAt: timestampSchema,
+  hours: z.array(weatherSnapshotSchema),
+});
+
+export type ForecastCache = z.infer<typeof forecastCacheSchema>;

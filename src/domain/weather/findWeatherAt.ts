@@ -1,6 +1,6 @@
 import type { WeatherSnapshot } from '@/types/weather';
 
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from '../time/durations';
 
 /**
  * Returns the snapshot nearest to `time`, or null where the forecast does not cover `time`.

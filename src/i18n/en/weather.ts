@@ -1,1 +1,45 @@
-export const weather = {};
+export const weather = {
+  next24Hours: 'Next 24 hours',
+  dayForecast: 'Forecast',
+  now: 'Now',
+  age: '%{count} h old',
+  stale: 'This forecast may be out of date.',
+  credit: 'Weather data by Open-Meteo.com',
+  loading: 'Loading the forecast',
+  goldenLight: 'golden light',
+  detail: { precipitation: 'Rain or snow', wind: 'Wind', visibility: 'Visibility' },
+  hourCloud: '%{cloudCover} cloud',
+  condition: {
+    clear: 'Clear',
+    mostlyClear: 'Mostly clear',
+    partlyCloudy: 'Partly cloudy',
+    overcast: 'Overcast',
+    fog: 'Fog',
+    drizzle: 'Drizzle',
+    rain: 'Rain',
+    showers: 'Showers',
+    freezingRain: 'Freezing rain',
+    snow: 'Snow',
+    thunderstorm: 'Thunderstorm',
+  },
+  unavailable: {
+    notConfigured: {
+      title: 'No forecast in this version',
+      message: 'Sun and Moon times are worked out on your phone and don’t need one.',
+    },
+    offline: {
+      title: 'You’re offline',
+      message: 'The forecast loads when you reconnect. Sun and Moon times still work.',
+    },
+    failed: { title: 'No forecast right now' },
+    future: { title: 'Too early for a forecast', message: 'It appears about a week before the day.' },
+    past: { title: 'No forecast for past days', message: 'Choose today or a day in the coming week.' },
+  },
+  failure: {
+    unreachable: 'The weather service couldn’t be reached.',
+    timeout: 'The weather service took too long to answer.',
+    rateLimited: 'The weather service is busy. Try again in a minute.',
+    rejected: 'The weather service couldn’t give a forecast.',
+    invalidResponse: 'The forecast arrived incomplete.',
+  },
+};

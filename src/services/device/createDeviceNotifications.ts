@@ -38,7 +38,7 @@ export function createDeviceNotifications(): Notifications {
     async requestPermission() {
       // Android 13 shows the permission dialog only after a channel exists.
       await createChannel();
-      return (await ExpoNotifications.requestPermissionsAsync()).granted;
+      return toPermissionState(await ExpoNotifications.requestPermissionsAsync()) === 'granted';
     },
 
     async openExactAlarmSettings() {
@@ -52,18 +52,20 @@ export function createDeviceNotifications(): Notifications {
       return requests.map((request) => request.identifier);
     },
 
-    async schedule({ id, reminderId, triggerAt, title, body }) {
+    async schedule(notifications) {
       // Android 12 and earlier grant the permission without requestPermission.
       await createChannel();
-      await ExpoNotifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, sound: true, data: { reminderId } },
-        trigger: {
-          type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
-          date: triggerAt,
-          channelId: CHANNEL_ID,
-        },
-      });
+      for (const { id, reminderId, triggerAt, title, body } of notifications) {
+        await ExpoNotifications.scheduleNotificationAsync({
+          identifier: id,
+          content: { title, body, sound: true, data: { reminderId } },
+          trigger: {
+            type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+            date: triggerAt,
+            channelId: CHANNEL_ID,
+          },
+        });
+      }
     },
 
     cancel: (id) => ExpoNotifications.cancelScheduledNotificationAsync(id),

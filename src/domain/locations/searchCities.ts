@@ -1,0 +1,34 @@
+import { type City, type CityIndex, getBucketKey, toSearchWords } from './cityIndex';
+
+const MAX_RESULT_COUNT = 20;
+
+/**
+ * Returns exact names first, then names that start with `query`, then cities where every word of `query`
+ * starts a word of the name or region. Each group is in population order. Case and accents are ignored.
+ */
+export function searchCities({ buckets }: CityIndex, query: string): City[] {
+  const queryWords = toSearchWords(query);
+  if (queryWords === '') return [];
+  const words = queryWords.split(' ');
+  const patterns = words.map((word) => ` ${word}`);
+  // Every match is in the bucket of each word, except that of a single letter after the first word.
+  const [candidates = []] = words
+    .filter((word, index) => index === 0 || word.length > 1)
+    .map((word) => buckets.get(getBucketKey(word)) ?? [])
+    .sort((left, right) => left.length - right.length);
+
+  const exactMatches: City[] = [];
+  const prefixMatches: City[] = [];
+  const wordMatches: City[] = [];
+  for (const { city, nameWords, allWords } of candidates) {
+    if (nameWords === queryWords) exactMatches.push(city);
+    else if (nameWords.startsWith(queryWords)) prefixMatches.push(city);
+    else if (
+      wordMatches.length < MAX_RESULT_COUNT &&
+      patterns.every((pattern) => allWords.includes(pattern))
+    ) {
+      wordMatches.push(city);
+    }
+  }
+  return exactMatches.concat(prefixMatches, wordMatches).slice(0, MAX_RESULT_COUNT);
+}
