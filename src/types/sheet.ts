@@ -15,6 +15,9 @@ export const cameraSettingsSchema = z.object({
   expComp: z.number().finite(),
 });
 
+/** In display order. */
+export const SETTING_NAMES = cameraSettingsSchema.keyof().options;
+
 const { shape } = cameraSettingsSchema;
 
 /** A setting is null where the source photo lacks it. */
@@ -35,3 +38,4 @@ export type MeteringMode = (typeof METERING_MODES)[number];
 export type AfMode = (typeof AF_MODES)[number];
 export type CameraSettings = z.infer<typeof cameraSettingsSchema>;
 export type SettingsSheet = z.infer<typeof settingsSheetSchema>;
+export type SheetSettings = Pick<SettingsSheet, keyof CameraSettings>;

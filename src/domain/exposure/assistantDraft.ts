@@ -3,13 +3,15 @@ import type { AssistantInputs, Light, LightDetail, Style, Subject } from '@/type
 import { getSolarPhase } from '../sky/solarPhase';
 import { estimateLight } from './estimateLight';
 import { isMoonShot } from './lightTable';
-import { stepOnScale } from './scales';
 import { createDefaultInputs, SUBJECT_DEFAULTS } from './subjectDefaults';
-import type { Advice, ExposureSetting } from './types';
+import type { ExposureSetting } from './types';
 
 /** With more, no value would be left to balance the exposure. */
 const MAX_OVERRIDE_COUNT = 2;
 
+export const ASSISTANT_STEPS = ['subject', 'light', 'motion', 'intent', 'gear', 'expert'] as const;
+
+export type AssistantStep = (typeof ASSISTANT_STEPS)[number];
 export type Conditions = Pick<AssistantInputs, 'sunElevationDeg' | 'weather'>;
 
 /** What the user chose. An absent field takes its default, which can depend on the clock and the history. */
@@ -44,6 +46,7 @@ export function createDraft(inputs: Partial<AssistantInputs> & { subject: Subjec
   return isSelfContained ? { ...choices, conditions: { sunElevationDeg, weather } } : choices;
 }
 
+/** These subjects imply their light, whatever it is outside. */
 function hasOwnLight(subject: Subject): boolean {
   return subject === 'moon' || subject === 'nightSky';
 }
@@ -52,8 +55,18 @@ function hasOwnLight(subject: Subject): boolean {
 export function selectSubject(draft: AssistantDraft, subject: Subject): AssistantDraft {
   if (subject === draft.subject) return draft;
   const { conditions, light, lightDetail, isOutsideNow, measuredEv100, measuredExpComp, scene } = draft;
-  if (hasOwnLight(subject) || hasOwnLight(draft.subject) || light === 'moon') return { subject };
-  return { subject, conditions, light, lightDetail, isOutsideNow, measuredEv100, measuredExpComp, scene };
+  const resetDraft = { subject, expert: draft.expert && {} };
+  if (hasOwnLight(subject) || hasOwnLight(draft.subject) || light === 'moon') return resetDraft;
+  return {
+    ...resetDraft,
+    conditions,
+    light,
+    lightDetail,
+    isOutsideNow,
+    measuredEv100,
+    measuredExpComp,
+    scene,
+  };
 }
 
 /** A changed question invalidates the values that the user fixed on the previous answer. */
@@ -78,16 +91,15 @@ export function createLightChanges(
   };
 }
 
-/** Fixes `setting` at `stepCount` thirds from its current value, and releases the oldest surplus override. */
-export function stepOverride(
+/** Fixes `setting` at `value`, or releases it for undefined. The oldest surplus override is released. */
+export function setOverride(
   overrides: AssistantInputs['overrides'],
-  { settings, scales }: Pick<Advice, 'settings' | 'scales'>,
   setting: ExposureSetting,
-  stepCount: number,
+  value: number | undefined,
 ): AssistantInputs['overrides'] {
-  const otherEntries = Object.entries(overrides ?? {}).filter(([name]) => name !== setting);
-  const value = stepOnScale(scales[setting], settings[setting], stepCount);
-  return Object.fromEntries([...otherEntries, [setting, value]].slice(-MAX_OVERRIDE_COUNT));
+  const entries = Object.entries(overrides ?? {}).filter(([name]) => name !== setting);
+  if (value !== undefined) entries.push([setting, value]);
+  return entries.length === 0 ? undefined : Object.fromEntries(entries.slice(-MAX_OVERRIDE_COUNT));
 }
 
 function resolveProInputs(draft: AssistantDraft, defaults: DraftDefaults): Partial<AssistantInputs> {

@@ -26,6 +26,7 @@ export function computeAdvice(input: AdviceInput): Advice {
   const afMode = chooseAutofocus(input, plan, light);
 
   return {
+    rule: plan.rule,
     settings: {
       ...exposure,
       metering: metering.value,
@@ -42,7 +43,6 @@ export function computeAdvice(input: AdviceInput): Advice {
     },
     warnings: findWarnings(problem, solution),
     tips: findTips({ ...problem, light, exposure }),
-    compensationTerms: compensation.terms,
     sceneEv100: light.ev100.value,
     lightReason: light.ev100.reason,
     exposureErrorEv: solution.errorEv,

@@ -1,19 +1,25 @@
+import { t } from '@/i18n';
 import type { Message } from '@/i18n/types';
 import type { AssistantInputs } from '@/types/assistant';
 
 import { includesSky } from './daylight';
+import { formatCompensation } from './formatExposure';
 import { isMoonShot } from './lightTable';
 import { roundToThirdStop } from './scales';
-import type { CompensationTerm, Explained } from './types';
+import type { Explained } from './types';
 
 const MID_GREY_REFLECTANCE_PCT = 18;
 const BACKLIGHT_EV = 1;
 const STYLE_OFFSETS_EV = { bright: 2 / 3, moody: -2 / 3 };
 
+interface CompensationTerm {
+  cause: 'photoBias' | 'lightSubject' | 'darkSubject' | 'backlight' | 'bright' | 'moody' | 'highlights';
+  value: number;
+}
+
 interface Compensation {
   /** The value for the camera's compensation dial. */
   expComp: Explained<number>;
-  terms: CompensationTerm[];
   /** How much brighter than the scene's EV100 the three exposure values aim. */
   exposureShiftEv: number;
 }
@@ -46,7 +52,11 @@ function explainCompensation(inputs: AssistantInputs, terms: CompensationTerm[])
     const isManualExposure = inputs.subject === 'nightSky' || isMoonShot(inputs);
     return { key: `exposure.reason.expComp.${isManualExposure ? 'manualExposure' : 'none'}` };
   }
-  return { key: `exposure.reason.expComp.${secondTerm ? 'combined' : firstTerm.cause}` };
+  if (!secondTerm) return { key: `exposure.reason.expComp.${firstTerm.cause}` };
+  const termTexts = terms.map(
+    ({ cause, value }) => `${t(`exposure.compensationCause.${cause}`)} ${formatCompensation(value)}`,
+  );
+  return { key: 'exposure.reason.expComp.combined', params: { terms: termTexts.join(', ') } };
 }
 
 export function computeCompensation(inputs: AssistantInputs): Compensation {
@@ -64,7 +74,6 @@ export function computeCompensation(inputs: AssistantInputs): Compensation {
       value: roundToThirdStop(meterCorrection.value + creativeOffsetEv),
       reason: explainCompensation(inputs, terms),
     },
-    terms,
     exposureShiftEv: meterShiftEv + creativeOffsetEv,
   };
 }

@@ -9,6 +9,7 @@ import {
   getSunElevationDeg,
   includesSky,
 } from './daylight';
+import { formatElevation } from './formatExposure';
 import { interpolate, type Curve } from './interpolate';
 import { isMoonShot, LIGHT_DETAIL_TABLE, LIGHT_TABLE } from './lightTable';
 import type { Explained } from './types';
@@ -28,11 +29,6 @@ export interface LightEstimate {
   detail: LightDetail | undefined;
   ev100: Explained<number>;
   whiteBalanceK: Explained<number>;
-}
-
-function formatDegrees(angleDeg: number): string {
-  const roundedDeg = Math.round(angleDeg);
-  return `${roundedDeg < 0 ? '−' : ''}${Math.abs(roundedDeg)}°`;
 }
 
 function estimateTableLight(light: Light, lightDetail: LightDetail | undefined): LightEstimate {
@@ -94,7 +90,7 @@ function estimateOutdoorLight(inputs: AssistantInputs, sunElevationDeg: number):
       value: computeClearSkyEv100(inputs.subject, sunElevationDeg) + computeCloudOffsetEv(cloudCoverPct),
       reason: {
         key: `exposure.lightReason.${forecastCloudCoverPct === null ? 'sunWithoutForecast' : 'sunAndCloud'}`,
-        params: { elevation: formatDegrees(sunElevationDeg), percent: Math.round(cloudCoverPct) },
+        params: { elevation: formatElevation(sunElevationDeg), percent: Math.round(cloudCoverPct) },
       },
     },
     whiteBalanceK: {
@@ -117,7 +113,7 @@ function refineBySunElevation(
   if (offsetEv >= 0) return estimate;
   const ev100: Explained<number> = {
     value: estimate.ev100.value + offsetEv,
-    reason: { key: 'exposure.lightReason.lowSun', params: { elevation: formatDegrees(sunElevationDeg) } },
+    reason: { key: 'exposure.lightReason.lowSun', params: { elevation: formatElevation(sunElevationDeg) } },
   };
   if (estimate.light !== 'sun') return { ...estimate, ev100 };
   const whiteBalanceK = {

@@ -13,7 +13,7 @@ import {
   roundUpToScale,
 } from './scales';
 import { getHandheldLimits, getMotionLimits, getStarTrailLimit, type ShutterLimit } from './shutterLimits';
-import type { AdviceInput, Explained, ExposureSetting } from './types';
+import type { Advice, AdviceInput, Explained, ExposureSetting } from './types';
 
 /** Adjustment bounds that leave the gear's range as the only limit. */
 export const SCALE_MIN = 0;
@@ -27,7 +27,7 @@ const FLOW_MAX_APERTURE = 16;
 const PREFERRED_MAX_BULB_S = 480;
 
 export interface ExposurePlan extends AdjustmentOrder {
-  rule: 'moon' | 'nightSky' | 'blur' | 'sharp';
+  rule: Advice['rule'];
   preferred: Record<ExposureSetting, Explained<number>>;
   /** A result that exceeds one of these gets a warning. */
   shutterLimits: ShutterLimit[];

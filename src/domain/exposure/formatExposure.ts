@@ -74,3 +74,9 @@ export function formatNdFilter(ndStops: number): string {
   const factor = ndStops < 10 ? 2 ** ndStops : 1000 * 2 ** (ndStops - 10);
   return `ND${Math.round(factor)}`;
 }
+
+/** Whole degrees: `14°`, `−5°`. */
+export function formatElevation(elevationDeg: number): string {
+  const roundedDeg = Math.round(elevationDeg);
+  return `${roundedDeg < 0 ? MINUS_SIGN : ''}${Math.abs(roundedDeg)}°`;
+}

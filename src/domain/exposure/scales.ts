@@ -59,11 +59,6 @@ export function roundToScale(scale: readonly number[], value: number): number {
   return value / lowerValue <= upperValue / value ? lowerValue : upperValue;
 }
 
-/** Returns the value of `scale` that is `stepCount` positions from `value`, clamped to the ends. */
-export function stepOnScale(scale: readonly number[], value: number, stepCount: number): number {
-  return getScaleValue(scale, scale.indexOf(roundToScale(scale, value)) + stepCount);
-}
-
 /** Returns the values of `scale` from `min` to `max`, or the one nearest to that range if it holds none. */
 export function sliceScale(scale: readonly number[], min: number, max: number): readonly number[] {
   const startIndex = scale.indexOf(roundUpToScale(scale, min));

@@ -22,7 +22,7 @@ const SUBJECT_DENOMINATORS = {
   water: { static: 60, slow: 250, fast: 1000, veryFast: 2000 },
 } satisfies Record<string, Record<Motion, number>>;
 
-const MOTION_CLASSES: Partial<Record<Subject, keyof typeof SUBJECT_DENOMINATORS>> = {
+export const MOTION_CLASSES: Partial<Record<Subject, keyof typeof SUBJECT_DENOMINATORS>> = {
   portrait: 'person',
   street: 'person',
   event: 'person',

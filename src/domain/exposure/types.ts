@@ -27,11 +27,6 @@ export interface Explained<Value> {
   reason: Message;
 }
 
-export interface CompensationTerm {
-  cause: 'photoBias' | 'lightSubject' | 'darkSubject' | 'backlight' | 'bright' | 'moody' | 'highlights';
-  value: number;
-}
-
 export interface Remedy {
   label: Message;
   /** Merge into the inputs to apply the remedy. */
@@ -69,12 +64,12 @@ export interface AdviceTip {
 export type ExposureScales = Record<ExposureSetting, readonly number[]>;
 
 export interface Advice {
+  /** The rule that set the exposure. */
+  rule: 'moon' | 'nightSky' | 'blur' | 'sharp';
   settings: CameraSettings;
   reasons: Record<keyof CameraSettings, Message>;
   warnings: AdviceWarning[];
   tips: AdviceTip[];
-  /** The non-zero terms whose sum is `settings.expComp`. */
-  compensationTerms: CompensationTerm[];
   /** EV100 of the scene, before filter and compensation. */
   sceneEv100: number;
   /** Where `sceneEv100` came from. */

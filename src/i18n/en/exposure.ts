@@ -78,6 +78,12 @@ export const exposure = {
     whiteBalanceK: 'White balance',
     expComp: 'Compensation',
   },
+  measuredLight: 'Measured light',
+  genericGear: 'Generic gear',
+  gearAtFocalLength: '%{gear} at %{focalMm} mm',
+  ndFilter: 'ND filter',
+  noFilter: 'None',
+  filterStops: { one: '1 stop (%{name})', other: '%{count} stops (%{name})' },
   compensationCause: {
     photoBias: 'your photo',
     lightSubject: 'light subject',

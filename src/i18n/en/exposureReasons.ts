@@ -129,6 +129,6 @@ export const exposureReasons = {
     bright: 'For your bright, airy style.',
     moody: 'For your dark, moody style.',
     highlights: 'Keeps detail in the highlights.',
-    combined: 'Several corrections add up.',
+    combined: 'The sum of %{terms}.',
   },
 };

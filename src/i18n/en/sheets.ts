@@ -1,1 +1,41 @@
-export const sheets = {};
+export const sheets = {
+  source: {
+    assistant: 'From the assistant · %{date}',
+    photo: 'From a photo · %{date}',
+    user: 'Written by you · %{date}',
+  },
+  delete: 'Delete sheet',
+  saved: 'Saved to your sheets',
+  rename: 'Rename',
+  deleted: 'Sheet deleted',
+  shareFailed: 'Couldn’t open sharing. Try again.',
+  attach: 'Attach to session',
+  reopen: 'Open in assistant',
+  sourcePhoto: 'View the photo',
+  madeFor: 'Made for',
+  sessions: 'Sessions',
+  request: {
+    subject: 'Subject',
+    light: 'Light',
+    style: 'Style',
+    gear: 'Gear',
+    support: 'Support',
+    deletedGear: 'No longer in your gear',
+  },
+  list: {
+    search: 'Search your sheets',
+    noMatchTitle: 'No sheet matches',
+    clearSearch: 'Clear search',
+    emptyTitle: 'Keep the settings that work',
+    emptyMessage:
+      'Save an answer from the assistant or the settings of a photo, and have them at hand next time.',
+    openAssistant: 'Ask the assistant',
+    create: 'Write your own',
+  },
+  form: {
+    newTitle: 'New sheet',
+    editTitle: 'Edit sheet',
+    name: 'Name',
+    nameRequired: 'Give the sheet a name.',
+  },
+};

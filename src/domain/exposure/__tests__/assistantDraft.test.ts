@@ -4,10 +4,10 @@ import {
   createLightChanges,
   resolveInputs,
   selectSubject,
-  stepOverride,
+  setOverride,
   type DraftDefaults,
 } from '../assistantDraft';
-import { computeSubjectAdvice, createWeather } from './adviceFixtures';
+import { createWeather } from './adviceFixtures';
 
 const PRO_DEFAULTS: DraftDefaults = {
   isPro: true,
@@ -94,17 +94,15 @@ describe('editing a draft', () => {
   });
 });
 
-describe('stepOverride', () => {
-  const advice = computeSubjectAdvice('event');
-
-  test('moves a setting by a third of a stop', () => {
-    expect(stepOverride(undefined, advice, 'shutterS', -1)).toEqual({ shutterS: 1 / 320 });
+describe('setOverride', () => {
+  test('releases the oldest override when all three would be fixed', () => {
+    expect(setOverride({ iso: 1600, shutterS: 1 / 250 }, 'aperture', 4)).toEqual({
+      shutterS: 1 / 250,
+      aperture: 4,
+    });
   });
 
-  test('releases the oldest override when all three would be fixed', () => {
-    expect(stepOverride({ iso: 1600, shutterS: 1 / 250 }, advice, 'aperture', 1)).toEqual({
-      shutterS: 1 / 250,
-      aperture: 3.2,
-    });
+  test('releases a setting for undefined', () => {
+    expect(setOverride({ iso: 1600 }, 'iso', undefined)).toBeUndefined();
   });
 });

@@ -1,0 +1,101 @@
+import { describeGear, describeShot } from '@/domain/exposure/describeInputs';
+import { formatSettingsText } from '@/domain/sheets/describeSettings';
+import { useBestSheet } from '@/hooks/useAdviceHistory';
+import { useAdviceSheet } from '@/hooks/useAdviceSheet';
+import { useAssistant } from '@/hooks/useAssistant';
+import { openAssistantForm } from '@/hooks/useOpenAssistant';
+import { openSheet, useShareText } from '@/hooks/useSheetActions';
+import { t, translateMessage } from '@/i18n';
+
+import { SheetRow } from '../sheets/SheetRow';
+import { Banner } from '../ui/Banner';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { IconButton } from '../ui/IconButton';
+import { ListGroup } from '../ui/ListGroup';
+import { StackScreen } from '../ui/Screen';
+import { SectionLabel } from '../ui/SectionLabel';
+import { StarRating } from '../ui/StarRating';
+import { AdviceBasis } from './AdviceBasis';
+import { AdviceWarnings } from './AdviceWarnings';
+import { ExposureCard } from './ExposureCard';
+import { MoonNote } from './MoonNote';
+import { ReasonList } from './ReasonList';
+import { StyleNudge } from './StyleNudge';
+import { TipList } from './TipList';
+
+export function AdviceScreen() {
+  const assistant = useAssistant();
+  const { inputs, advice, gear, liveSky } = assistant;
+  const { savedSheetId, saveSheet, isSaving } = useAdviceSheet(inputs, advice.settings);
+  const bestSheet = useBestSheet(inputs.subject, advice.sceneEv100);
+  const shareText = useShareText();
+  const title = describeShot(inputs);
+  const genericGearTip = advice.tips.find(({ type }) => type === 'genericGear');
+
+  function shareAdvice() {
+    const headerLines = [title, describeGear(gear.body, gear.lens, advice.focalMm)];
+    const notes = advice.warnings.map(
+      (warning) => `${translateMessage(warning.title)}. ${translateMessage(warning.message)}`,
+    );
+    void shareText(formatSettingsText(headerLines, { ...advice.settings, ndStops: inputs.ndStops }, notes));
+  }
+
+  function openGearStep() {
+    assistant.selectStep('gear');
+    openAssistantForm();
+  }
+
+  return (
+    <StackScreen
+      title={title}
+      actions={<IconButton icon="share-outline" label={t('common.share')} onPress={shareAdvice} />}
+      footer={
+        <ButtonRow>
+          <Button label={t('sheets.attach')} variant="secondary" onPress={() => saveSheet('attach')} />
+          {savedSheetId ? (
+            <Button
+              label={t('assistant.result.viewSheet')}
+              icon="checkmark"
+              variant="tinted"
+              onPress={() => openSheet(savedSheetId)}
+            />
+          ) : (
+            <Button
+              label={t('assistant.result.save')}
+              isLoading={isSaving}
+              onPress={() => saveSheet('confirm')}
+            />
+          )}
+        </ButtonRow>
+      }
+    >
+      <ExposureCard assistant={assistant} />
+      <AdviceWarnings warnings={advice.warnings} onApplyRemedy={assistant.refineDraft} />
+      {advice.rule === 'nightSky' && liveSky.location && (
+        <MoonNote location={liveSky.location} now={liveSky.now} />
+      )}
+      {genericGearTip && (
+        <Banner
+          icon="camera-outline"
+          message={translateMessage(genericGearTip.message)}
+          action={{ label: t('assistant.result.addGear'), variant: 'plain', onPress: openGearStep }}
+        />
+      )}
+      <StyleNudge assistant={assistant} />
+      <ReasonList advice={advice} />
+      <TipList tips={advice.tips.filter((tip) => tip !== genericGearTip)} />
+      {bestSheet && (
+        <>
+          <SectionLabel>{t('assistant.result.bestSheet')}</SectionLabel>
+          <ListGroup>
+            <SheetRow sheet={bestSheet.sheet}>
+              <StarRating rating={bestSheet.rating} />
+            </SheetRow>
+          </ListGroup>
+        </>
+      )}
+      <AdviceBasis assistant={assistant} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+
+import { describeGear } from '@/domain/exposure/describeInputs';
+import { formatExposureSummary } from '@/domain/exposure/formatExposure';
+import type { Assistant } from '@/hooks/useAssistant';
+import { t, translateMessage } from '@/i18n';
+import { spacing } from '@/theme/metrics';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+
+/** The answer so far, with its first warning, and the way to the full result. */
+export function PreviewBar({ assistant: { advice, gear } }: { assistant: Assistant }) {
+  const [warning] = advice.warnings;
+  return (
+    <Card style={styles.card}>
+      <View aria-live="polite" style={styles.texts}>
+        <AppText
+          variant={warning ? 'secondaryStrong' : 'secondary'}
+          color={warning && 'accentText'}
+          numberOfLines={1}
+        >
+          {warning
+            ? translateMessage(warning.title)
+            : t('assistant.preview.caption', { gear: describeGear(gear.body, gear.lens) })}
+        </AppText>
+        <AppText variant="subheading" maxFontSizeMultiplier={1.2} style={styles.summary}>
+          {formatExposureSummary(advice.settings)}
+        </AppText>
+      </View>
+      <Button
+        label={t('assistant.preview.open')}
+        size="small"
+        onPress={() => router.navigate('/advice')}
+        style={styles.button}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10, paddingRight: 10 },
+  texts: { flex: 1, gap: spacing.xxs },
+  summary: { fontVariant: ['tabular-nums'] },
+  button: { minHeight: 48, paddingHorizontal: 20 },
+});

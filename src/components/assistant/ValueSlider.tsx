@@ -1,0 +1,140 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { clamp } from '@/domain/exposure/interpolate';
+import { useServices } from '@/hooks/useServices';
+import { t } from '@/i18n';
+import { radius, spacing } from '@/theme/metrics';
+import { createThemedStyles } from '@/theme/ThemeContext';
+
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+const THUMB_SIZE = 26;
+/** A drag must move this far sideways before it takes over from vertical scrolling. */
+const DRAG_ACTIVATION_DISTANCE = 6;
+
+interface ValueSliderProps {
+  label: string;
+  /** In ascending order. */
+  values: readonly number[];
+  value: number;
+  valueText: string;
+  onChange(value: number): void;
+  /** False where the value is shown elsewhere. */
+  showsHeader?: boolean;
+}
+
+function findNearestIndex(values: readonly number[], value: number): number {
+  const distances = values.map((candidate) => Math.abs(candidate - value));
+  return distances.indexOf(Math.min(...distances));
+}
+
+/** Selects one of `values` by drag, tap or step buttons, with a haptic tick for each change. */
+export function ValueSlider({
+  label,
+  values,
+  value,
+  valueText,
+  onChange,
+  showsHeader = true,
+}: ValueSliderProps) {
+  const styles = useStyles();
+  const { haptics } = useServices();
+  const [width, setWidth] = useState(0);
+  const lastIndex = values.length - 1;
+  const index = findNearestIndex(values, value);
+  const travel = Math.max(width - THUMB_SIZE, 1);
+  const thumbOffset = lastIndex === 0 ? 0 : (index / lastIndex) * travel;
+
+  function selectIndex(nextIndex: number) {
+    const nextValue = values[clamp(nextIndex, 0, lastIndex)];
+    if (nextValue === undefined || nextValue === value) return;
+    haptics.playTick();
+    onChange(nextValue);
+  }
+
+  function selectPosition({ x }: { x: number }) {
+    selectIndex(Math.round(((x - THUMB_SIZE / 2) / travel) * lastIndex));
+  }
+
+  const gesture = Gesture.Race(
+    Gesture.Pan()
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_ACTIVATION_DISTANCE, DRAG_ACTIVATION_DISTANCE])
+      .onUpdate(selectPosition),
+    Gesture.Tap().runOnJS(true).onStart(selectPosition),
+  );
+
+  return (
+    <View>
+      {showsHeader && (
+        <View style={styles.header}>
+          <AppText variant="secondaryStrong" color="textSecondary">
+            {label}
+          </AppText>
+          <AppText variant="bodyStrong">{valueText}</AppText>
+        </View>
+      )}
+      <View style={styles.controls}>
+        <IconButton
+          icon="remove"
+          label={t('assistant.slider.decrease', { label })}
+          disabled={index === 0}
+          onPress={() => selectIndex(index - 1)}
+        />
+        <GestureDetector gesture={gesture}>
+          <View
+            accessible
+            role="slider"
+            aria-label={label}
+            aria-valuetext={valueText}
+            accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              selectIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
+            }
+            onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+            style={styles.slider}
+          >
+            <View style={styles.track}>
+              <View style={[styles.progress, { width: thumbOffset + THUMB_SIZE / 2 }]} />
+            </View>
+            <View style={[styles.thumb, { left: thumbOffset }]} />
+          </View>
+        </GestureDetector>
+        <IconButton
+          icon="add"
+          label={t('assistant.slider.increase', { label })}
+          disabled={index === lastIndex}
+          onPress={() => selectIndex(index + 1)}
+        />
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    marginBottom: 6,
+  },
+  controls: { flexDirection: 'row', gap: spacing.sm },
+  slider: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
+  track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border, overflow: 'hidden' },
+  progress: { height: 6, backgroundColor: colors.accent },
+  thumb: {
+    position: 'absolute',
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    borderRadius: radius.pill,
+    borderWidth: 3,
+    borderColor: colors.accent,
+    backgroundColor: colors.surface,
+  },
+}));
