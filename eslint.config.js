@@ -66,7 +66,18 @@ const restrictedPackages = [
 ];
 
 module.exports = defineConfig([
-  { ignores: ['build', '**/dist', '**/.expo', 'functions/lib', 'android', 'ios', 'test-results'] },
+  {
+    ignores: [
+      'build',
+      '**/dist',
+      '**/.expo',
+      'functions/lib',
+      'android',
+      'ios',
+      'test-results',
+      'dev/public',
+    ],
+  },
   expoConfig,
   { files: ['**/*.{ts,tsx}'], rules: typescriptEslint.configs.strict.at(-1).rules },
   {
@@ -78,6 +89,7 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
     },
   },
+  { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
     files: ['**/*.config.js', 'plugins/**/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },

@@ -12,7 +12,12 @@ const TRANSFORMED_PACKAGES = [
 const sharedOptions = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/dist'],
-  transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
+  transform: {
+    '\\.(m?js|tsx?)$': [
+      'babel-jest',
+      { plugins: ['dynamic-import-node'], caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+    ],
+  },
   transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
 };
 

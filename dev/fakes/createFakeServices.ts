@@ -14,7 +14,9 @@ import { FakeMediaStore } from './FakeMediaStore';
 import { FakeNotifications } from './FakeNotifications';
 import { FakePositioning } from './FakePositioning';
 import { FakePrinter } from './FakePrinter';
+import { FakeSceneModels } from './FakeSceneModels';
 import { FakeStorage } from './FakeStorage';
+import { FakeSyncBackend } from './FakeSyncBackend';
 import { FakeSystemSettings } from './FakeSystemSettings';
 import { FakeTextSharing } from './FakeTextSharing';
 
@@ -62,8 +64,10 @@ export function createFakeServices(generateId = generateSequentialId) {
     notifications: new FakeNotifications(),
     positioning: new FakePositioning(),
     printer: new FakePrinter(),
+    sceneModels: new FakeSceneModels(),
     secureStorage: new FakeStorage(),
     storage: new FakeStorage(),
+    syncBackend: new FakeSyncBackend(clock),
     systemSettings: new FakeSystemSettings(),
     textSharing: new FakeTextSharing(),
   } satisfies Services;

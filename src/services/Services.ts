@@ -14,7 +14,9 @@ import type { MediaStore } from './MediaStore';
 import type { Notifications } from './Notifications';
 import type { Positioning } from './Positioning';
 import type { Printer } from './Printer';
+import type { SceneModels } from './SceneModels';
 import type { SecureStorage } from './SecureStorage';
+import type { SyncBackend } from './SyncBackend';
 import type { SystemSettings } from './SystemSettings';
 import type { TextSharing } from './TextSharing';
 
@@ -37,8 +39,10 @@ export interface Services {
   notifications: Notifications;
   positioning: Positioning;
   printer: Printer;
+  sceneModels: SceneModels;
   secureStorage: SecureStorage;
   storage: KeyValueStorage;
+  syncBackend: SyncBackend;
   systemSettings: SystemSettings;
   textSharing: TextSharing;
 }

@@ -18,7 +18,9 @@ import { createDeviceMediaStore } from './createDeviceMediaStore';
 import { createDeviceNotifications } from './createDeviceNotifications';
 import { createDevicePositioning } from './createDevicePositioning';
 import { createDevicePrinter } from './createDevicePrinter';
+import { createDeviceSceneModels } from './createDeviceSceneModels';
 import { createDeviceSecureStorage } from './createDeviceSecureStorage';
+import { createDeviceSyncBackend } from './createDeviceSyncBackend';
 import { readDeviceLocale } from './readDeviceLocale';
 
 function createDeviceAppState(): AppStateEvents {
@@ -62,8 +64,10 @@ export function createDeviceServices(): Services {
     notifications: createDeviceNotifications(),
     positioning: createDevicePositioning(),
     printer: createDevicePrinter(),
+    sceneModels: createDeviceSceneModels(),
     secureStorage: createDeviceSecureStorage(),
     storage: AsyncStorage,
+    syncBackend: createDeviceSyncBackend(),
     systemSettings: { open: () => Linking.openSettings() },
     textSharing: { share: async (message) => void (await Share.share({ message })) },
   };

@@ -82,7 +82,10 @@ export class RecordDatabase {
   }
 
   /** Stores `entries`. Call it inside a transaction. Batches written before a failure stay written. */
-  async write(entries: readonly StoredRecord[], onProgress?: (writtenCount: number) => void): Promise<void> {
+  async write(
+    entries: readonly StoredRecord[],
+    onProgress?: (writtenCount: number) => void | Promise<void>,
+  ): Promise<void> {
     const changedCollections = new Set<CollectionName>();
     try {
       for (let offset = 0; offset < entries.length; offset += BATCH_SIZE) {
@@ -92,7 +95,7 @@ export class RecordDatabase {
           if (this.getEntry(entry)?.record !== entry.record) changedCollections.add(entry.collection);
           this.entries[entry.collection].set(entry.id, entry);
         }
-        onProgress?.(offset + batch.length);
+        await onProgress?.(offset + batch.length);
       }
     } finally {
       changedCollections.forEach((collection) => this.publish(collection));

@@ -68,7 +68,7 @@ export function planRestore(
 export function restoreRecords(
   services: Services,
   backupRecords: readonly BackupRecord[],
-  onProgress?: (writtenCount: number, totalCount: number) => void,
+  onProgress?: (writtenCount: number, totalCount: number) => void | Promise<void>,
 ): Promise<RestorePlan> {
   const database = getRecordDatabase(services);
   return database.runTransaction(COLLECTION_NAMES, async () => {

@@ -1,0 +1,19 @@
+import { Stack } from 'expo-router';
+
+import { AppShell } from '@/components/shell/AppShell';
+
+export { CrashScreen as ErrorBoundary } from '@/components/shell/CrashScreen';
+
+/** A deep link opens above the tabs, so Back has somewhere to go. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function RootLayout() {
+  return (
+    <AppShell>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="pro" options={{ animation: 'slide_from_bottom' }} />
+      </Stack>
+    </AppShell>
+  );
+}

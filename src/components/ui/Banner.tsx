@@ -1,0 +1,66 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { IconName } from '@/theme/icons';
+import { radius, spacing } from '@/theme/metrics';
+import { useTheme } from '@/theme/ThemeContext';
+
+import { AppText } from './AppText';
+import { Button, type ButtonProps } from './Button';
+import { Icon } from './Icon';
+
+const TONES = {
+  info: { background: 'fill', foreground: 'textSecondary', icon: 'information-circle' },
+  accent: { background: 'accentSurface', foreground: 'accentText', icon: null },
+  warning: { background: 'accentSurface', foreground: 'accentText', icon: 'warning' },
+  error: { background: 'dangerSurface', foreground: 'danger', icon: 'alert-circle' },
+} as const;
+
+interface BannerProps {
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  title?: string;
+  message?: string;
+  /** Beside the text where it fits, else below it. */
+  action?: ButtonProps;
+}
+
+export function Banner({ tone = 'info', icon, title, message, action }: BannerProps) {
+  const { colors } = useTheme();
+  const { background, foreground, icon: toneIcon } = TONES[tone];
+  const iconName = icon ?? toneIcon;
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[background] }]}>
+      <View role={tone === 'error' ? 'alert' : undefined} style={styles.content}>
+        {iconName && <Icon name={iconName} color={foreground} />}
+        <View style={styles.texts}>
+          {!!title && <AppText variant="calloutStrong">{title}</AppText>}
+          {!!message && <AppText variant="callout">{message}</AppText>}
+        </View>
+      </View>
+      {action && <Button size="small" style={styles.action} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.card,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 165,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  texts: { flex: 1 },
+  action: { maxWidth: '100%' },
+});
