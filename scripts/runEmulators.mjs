@@ -21,11 +21,12 @@ buildSync({
 // Ctrl+C reaches the CLI too; this process waits until the CLI has stopped the emulators.
 process.on('SIGINT', () => undefined);
 
+// Other verbosities print a line for every request. The CLI writes the full log to firebase-debug.log.
 const options = [
   ...['--only', 'auth,firestore,functions'],
   ...['--config', `firebase.${profile}.json`],
   ...['--project', `demo-fieldstop-${profile}`],
-  ...['--log-verbosity', 'QUIET'],
+  ...['--log-verbosity', 'SILENT'],
 ];
 const { status, error } = spawnSync('firebase', ['emulators:exec', ...options, command], {
   stdio: 'inherit',

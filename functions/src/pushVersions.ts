@@ -1,11 +1,11 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
 
 import { getVersionKey, planPush } from '@/domain/sync/planPush';
 import type { ServerVersion } from '@/domain/sync/resolveConflict';
 import { SyncError } from '@/domain/sync/SyncError';
-import { validatePush } from '@/domain/sync/validatePush';
+import { validatePush, type ValidatedPush } from '@/domain/sync/validatePush';
 import { encodeVersion, isEncodedRecord } from '@/domain/sync/versionEncoding';
-import type { CollectionName } from '@/types/collections';
+import type { CollectionName, RecordReference } from '@/types/collections';
 import type { PushRequest, PushResponse } from '@/types/sync';
 
 import {
@@ -17,6 +17,8 @@ import {
   type EntitlementDocument,
   type RecordDocument,
 } from './documents';
+
+const MAX_ATTEMPT_COUNT = 5;
 
 function assertEntitled(entitlement: EntitlementDocument | undefined, now: number): void {
   if (!entitlement?.isActive) throw new SyncError('notEntitled', 'syncPush requires an active entitlement');
@@ -31,7 +33,45 @@ function toServerVersion({ version, editedAt }: RecordDocument): ServerVersion {
   return { collection: collection as CollectionName, id, updatedAt, record, editedAt };
 }
 
-/** The transaction on the user document serialises pushes, so revisions become visible in ascending order. */
+/**
+ * Commits only if the user document is unchanged since it was read. That serialises a user's pushes, so
+ * revisions become visible in ascending order. Two transactions would deadlock on their read locks instead.
+ */
+async function commitPush(
+  firestore: Firestore,
+  uid: string,
+  syncEpoch: number,
+  push: ValidatedPush,
+  now: number,
+): Promise<PushResponse> {
+  const userSnapshot = await getUserReference(firestore, uid).get();
+  const user = userSnapshot.data();
+  assertCurrentEpoch(user, syncEpoch);
+
+  const getReference = (version: RecordReference) =>
+    getRecordCollection(firestore, uid).doc(getRecordDocumentId(syncEpoch, version));
+  const references = push.items.map(({ version }) => getReference(version));
+  const snapshots = references.length > 0 ? await firestore.getAll(...references) : [];
+  const storedVersions = snapshots
+    .filter((snapshot) => snapshot.exists)
+    .map((snapshot) => toServerVersion(snapshot.data() as RecordDocument));
+  const storedVersionsByKey = new Map(storedVersions.map((version) => [getVersionKey(version), version]));
+
+  const { writes, counters, response } = planPush(push, storedVersionsByKey, user, now);
+  if (writes.length === 0) return response;
+  const batch = firestore.batch();
+  batch.update(userSnapshot.ref, { ...counters }, { lastUpdateTime: userSnapshot.updateTime });
+  for (const { revision, editedAt, ...version } of writes) {
+    batch.set(getReference(version), { revision, editedAt, version: encodeVersion(version) });
+  }
+  await batch.commit();
+  return response;
+}
+
+function isPreconditionFailure(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === GrpcStatus.FAILED_PRECONDITION;
+}
+
 export async function pushVersions(
   firestore: Firestore,
   uid: string,
@@ -40,25 +80,11 @@ export async function pushVersions(
 ): Promise<PushResponse> {
   assertEntitled((await getEntitlementReference(firestore, uid).get()).data(), now);
   const push = validatePush(request);
-  const userReference = getUserReference(firestore, uid);
-  const records = getRecordCollection(firestore, uid);
-  const references = push.items.map(({ version }) =>
-    records.doc(getRecordDocumentId(request.syncEpoch, version)),
-  );
-
-  return firestore.runTransaction(async (transaction) => {
-    const user = (await transaction.get(userReference)).data();
-    assertCurrentEpoch(user, request.syncEpoch);
-    const snapshots = references.length > 0 ? await transaction.getAll(...references) : [];
-    const storedVersions = snapshots.flatMap((snapshot) => snapshot.data() ?? []).map(toServerVersion);
-    const storedVersionsByKey = new Map(storedVersions.map((version) => [getVersionKey(version), version]));
-
-    const { writes, counters, response } = planPush(push, storedVersionsByKey, user, now);
-    for (const { revision, editedAt, ...version } of writes) {
-      const reference = records.doc(getRecordDocumentId(user.syncEpoch, version));
-      transaction.set(reference, { revision, editedAt, version: encodeVersion(version) });
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await commitPush(firestore, uid, request.syncEpoch, push, now);
+    } catch (error) {
+      if (!isPreconditionFailure(error) || attemptCount === MAX_ATTEMPT_COUNT) throw error;
     }
-    if (writes.length > 0) transaction.set(userReference, { ...user, ...counters });
-    return response;
-  });
+  }
 }

@@ -15,3 +15,6 @@ export const MAX_UPDATED_AT = Date.UTC(9999, 0);
 
 /** Time allowed for deleting `MAX_DOCUMENT_COUNT` documents. */
 export const DELETE_TIMEOUT_S = 540;
+
+/** Pulled versions that a device validates within one frame. */
+export const DECODE_CHUNK_SIZE = 50;
