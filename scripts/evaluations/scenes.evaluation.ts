@@ -11,8 +11,8 @@ import { createNodeSceneRuntime } from '../scene/createNodeSceneRuntime';
 
 /** The measured results less one photo, since WebAssembly kernels can round differently on another CPU. */
 const SPLITS = [
-  { name: 'Tuning', parity: 1, minAccuracy: 0, minPrecision: 0 },
-  { name: 'Held out', parity: 0, minAccuracy: 0, minPrecision: 0 },
+  { name: 'Tuning', parity: 1, minAccuracy: 0.88, minPrecision: 0.97 },
+  { name: 'Held out', parity: 0, minAccuracy: 0.88, minPrecision: 0.9 },
 ];
 
 interface Result {

@@ -9,9 +9,7 @@ import { encode } from 'jpeg-js';
 import { SCENE_IMAGE_SIZE } from '@/domain/scene/types';
 
 import { MODEL_PATHS } from '../../../dev/scene/modelFiles';
-import { drawMoonImage } from '../../../test/fixtures/scenes';
-
-const PACKAGE_PHOTO_PATH = path.join('node_modules', MODEL_PATHS.classifier, '../../example.jpg');
+import { drawMoonImage, PUPPY_PHOTO_PATH } from '../../../test/fixtures/scenes';
 
 function encodeMoonJpeg(): Uint8Array {
   const { pixels } = drawMoonImage();
@@ -42,7 +40,7 @@ describe('classify:scenes with the real models', () => {
   beforeAll(() => {
     writeFileSync(path.join(directory, 'corrupt.jpg'), 'not a photo');
     writeFileSync(path.join(directory, 'disc, full.JPG'), encodeMoonJpeg());
-    copyFileSync(PACKAGE_PHOTO_PATH, path.join(directory, 'example.jpg'));
+    copyFileSync(PUPPY_PHOTO_PATH, path.join(directory, 'example.jpg'));
     result = runCommand(directory);
   });
   afterAll(() => rmSync(directory, { recursive: true }));

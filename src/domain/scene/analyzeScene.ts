@@ -1,5 +1,6 @@
+import type { Photo } from '@/types/photo';
+
 import { computeEv100 } from '../exposure/computeEv100';
-import type { PhotoMetadata } from '../metadata/photoMetadata';
 import { detectFace } from './detectFace';
 import { computeLuminance } from './luminance';
 import { measureLight, type LightMeasurement } from './measureLight';
@@ -11,10 +12,7 @@ import type { SceneImage, SceneRuntime } from './types';
 export const SCENE_STAGES = ['readingPhoto', 'measuringLight', 'loadingModels', 'findingSubject'] as const;
 export type SceneStage = (typeof SCENE_STAGES)[number];
 
-export type SceneMetadata = Pick<
-  PhotoMetadata,
-  'shutterS' | 'aperture' | 'iso' | 'focal35Mm' | 'expComp' | 'flash'
->;
+type SceneMetadata = Pick<Photo, 'shutterS' | 'aperture' | 'iso' | 'focal35Mm' | 'expComp' | 'flash'>;
 
 export interface SceneAnalysis {
   /** Null when the photo lacks its shutter speed, aperture or ISO. */

@@ -25,7 +25,12 @@ export const LABEL_INPUTS: Record<SceneLabel, Partial<AssistantInputs> & { subje
 /** A Moon photo below this EV100 was exposed for the sky: the disc itself measures 12 to 15. */
 const MIN_MOON_EV100 = 9;
 
-export function isExposedForSky({ ev100 }: SceneAnalysis, label: SceneLabel | null): boolean {
+/** These subjects have a known brightness, so a chosen light does not apply to them. */
+export function hasImpliedLight(label: SceneLabel): boolean {
+  return label === 'moon' || label === 'nightSky';
+}
+
+export function isExposedForSky({ ev100 }: SceneAnalysis, label: SceneLabel): boolean {
   return label === 'moon' && ev100 !== null && ev100 < MIN_MOON_EV100;
 }
 
@@ -59,9 +64,9 @@ export function createSceneInputs(
       hasClippedHighlights: light.hasClippedHighlights,
     },
   };
-  if (chosenLight) return { ...inputs, ...chosenLight };
+  if (chosenLight && !hasImpliedLight(label)) return { ...inputs, ...chosenLight };
   if (ev100 === null || isExposedForSky(analysis, label)) {
-    return subject === 'moon' || subject === 'nightSky' ? inputs : null;
+    return hasImpliedLight(label) ? inputs : null;
   }
   return {
     ...inputs,

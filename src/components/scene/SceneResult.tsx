@@ -1,0 +1,130 @@
+import { formatEv } from '@/domain/exposure/formatExposure';
+import type { SceneAnalysis } from '@/domain/scene/analyzeScene';
+import { composeNarrative } from '@/domain/scene/composeNarrative';
+import { useDialogs } from '@/hooks/useDialogs';
+import { useSceneAdvice, type SceneAdvice } from '@/hooks/useSceneAdvice';
+import type { SceneSession, SceneSource } from '@/hooks/useSceneAnalysis';
+import { t, translateMessage } from '@/i18n';
+import type { SceneState } from '@/store/scene/analyzeScenePhoto';
+
+import { AdviceWarnings } from '../assistant/AdviceWarnings';
+import { TipList } from '../assistant/TipList';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { IconButton } from '../ui/IconButton';
+import { StackScreen } from '../ui/Screen';
+import { HistogramCard } from './HistogramCard';
+import { createLabelChoices, LABEL_ICONS } from './labelChoices';
+import { SceneImageFrame } from './SceneImageFrame';
+import { SceneLightNotice } from './SceneLightNotice';
+import { SceneSettingsCard } from './SceneSettingsCard';
+import { SubjectPrompt } from './SubjectPrompt';
+
+/** The confidence is shown only for a detected subject, never for one that the user chose. */
+function describeSubject(
+  { candidates: [topCandidate] }: SceneAnalysis,
+  { label, chosenLabel }: SceneAdvice,
+): string {
+  const name = t(`scene.label.${label}`);
+  if (chosenLabel || !topCandidate) return name;
+  return t('scene.subject.detected', { label: name, percent: Math.floor(100 * topCandidate.confidence) });
+}
+
+function NewSceneButton({ session: { isCameraRefused, busySource, pick } }: { session: SceneSession }) {
+  const dialogs = useDialogs();
+
+  async function chooseSource() {
+    const source = await dialogs.choose<SceneSource>({
+      title: t('scene.source.another'),
+      choices: [
+        { value: 'camera', icon: 'camera-outline', label: t('scene.source.camera') },
+        { value: 'library', icon: 'images-outline', label: t('photo.source.library') },
+      ],
+    });
+    if (source) await pick(source);
+  }
+
+  return (
+    <IconButton
+      icon={isCameraRefused ? 'images-outline' : 'camera-outline'}
+      label={t('scene.source.another')}
+      disabled={busySource !== null}
+      onPress={isCameraRefused ? () => pick('library') : chooseSource}
+    />
+  );
+}
+
+interface SceneResultProps {
+  session: SceneSession;
+  result: Extract<SceneState, { status: 'analyzed' }>;
+}
+
+export function SceneResult({ session, result: { image, preview, analysis } }: SceneResultProps) {
+  const dialogs = useDialogs();
+  const scene = useSceneAdvice(analysis);
+  const { advice, label, decidedLabel } = scene;
+  const subject = describeSubject(analysis, scene);
+
+  async function chooseSubject() {
+    const choice = await dialogs.choose({
+      title: t('scene.subject.title'),
+      choices: createLabelChoices(),
+      selectedValue: decidedLabel ?? undefined,
+    });
+    if (choice) scene.chooseLabel(choice);
+  }
+
+  return (
+    <StackScreen
+      title={t('scene.title')}
+      dismissal="close"
+      actions={<NewSceneButton session={session} />}
+      footer={<Button label={t('scene.settings.openAssistant')} onPress={scene.openInAssistant} />}
+    >
+      <SceneImageFrame preview={preview}>
+        <Button
+          size="small"
+          icon={decidedLabel ? LABEL_ICONS[decidedLabel] : 'help-circle-outline'}
+          label={decidedLabel ? subject : t('scene.subject.choose')}
+          accessibilityLabel={decidedLabel ? t('scene.subject.change', { subject }) : undefined}
+          onPress={chooseSubject}
+        />
+        {analysis.ev100 !== null && (
+          <Badge variant="overlay" label={t('scene.light.reading', { ev: formatEv(analysis.ev100) })} />
+        )}
+      </SceneImageFrame>
+      {!decidedLabel && (
+        <SubjectPrompt
+          analysis={analysis}
+          onChoose={scene.chooseLabel}
+          onShowAll={chooseSubject}
+          onRetry={() => session.analyzeImage(image)}
+        />
+      )}
+      {advice && (
+        <SceneSettingsCard
+          advice={advice}
+          note={decidedLabel ? undefined : t('scene.subject.assumed', { label: t(`scene.label.${label}`) })}
+        />
+      )}
+      <SceneLightNotice analysis={analysis} scene={scene} />
+      {advice && <AdviceWarnings warnings={advice.warnings} onApplyRemedy={scene.applyRemedy} />}
+      {scene.hasRemedies && (
+        <Button
+          variant="plain"
+          size="small"
+          icon="arrow-undo"
+          label={t('scene.settings.undoRemedies')}
+          onPress={scene.resetRemedies}
+        />
+      )}
+      <Card label={t('scene.narrative.title')}>
+        <AppText>{composeNarrative(analysis, decidedLabel, translateMessage)}</AppText>
+      </Card>
+      <HistogramCard light={analysis.light} />
+      {advice && <TipList tips={advice.tips} />}
+    </StackScreen>
+  );
+}
