@@ -1,3 +1,5 @@
+import type { Theme } from './themes';
+
 /** Colours of Home's sky, each `#RRGGBB`. Text is drawn only over `zenith` to `middle`, and over `ground`. */
 export interface SkyGradient {
   zenith: string;
@@ -10,7 +12,7 @@ interface GradientStop extends SkyGradient {
   elevationDeg: number;
 }
 
-export interface SkyPalette {
+interface SkyPalette {
   /** In ascending order of the sun's elevation. */
   stops: readonly [GradientStop, ...GradientStop[]];
   text: string;
@@ -27,7 +29,7 @@ export interface SkyPalette {
   moonLight: string;
 }
 
-export const NATURAL_SKY_PALETTE: SkyPalette = {
+const NATURAL_SKY_PALETTE: SkyPalette = {
   stops: [
     { elevationDeg: -18, zenith: '#05070F', middle: '#0C1330', horizon: '#1D2852', ground: '#0B0F20' },
     { elevationDeg: -12, zenith: '#080D2B', middle: '#131E52', horizon: '#2F3F80', ground: '#10152F' },
@@ -52,7 +54,7 @@ export const NATURAL_SKY_PALETTE: SkyPalette = {
 };
 
 /** For the night theme: red only, to keep the eyes dark-adapted. */
-export const RED_SKY_PALETTE: SkyPalette = {
+const RED_SKY_PALETTE: SkyPalette = {
   stops: [
     { elevationDeg: -18, zenith: '#000000', middle: '#0A0101', horizon: '#260505', ground: '#140202' },
     { elevationDeg: 6, zenith: '#000000', middle: '#200404', horizon: '#5A0C0A', ground: '#1C0303' },
@@ -70,6 +72,24 @@ export const RED_SKY_PALETTE: SkyPalette = {
   moonLight: '#E8392D',
 };
 
+export function getSkyPalette({ name }: Theme): SkyPalette {
+  return name === 'night' ? RED_SKY_PALETTE : NATURAL_SKY_PALETTE;
+}
+
+/** Returns the theme in which ordinary text and controls are legible over the sky. */
+export function createSkyTheme(theme: Theme): Theme {
+  const { text, onText, controlFill } = getSkyPalette(theme);
+  const colors = {
+    text,
+    textSecondary: text,
+    accentText: text,
+    accent: text,
+    onAccent: onText,
+    fill: controlFill,
+  };
+  return { ...theme, colorScheme: 'dark', colors: { ...theme.colors, ...colors } };
+}
+
 function mixColors(startColor: string, endColor: string, fraction: number): string {
   const channels = [1, 3, 5].map((offset) => {
     const startValue = parseInt(startColor.slice(offset, offset + 2), 16);
@@ -81,7 +101,8 @@ function mixColors(startColor: string, endColor: string, fraction: number): stri
   return `#${channels.join('').toUpperCase()}`;
 }
 
-export function getSkyGradient({ stops }: SkyPalette, sunElevationDeg: number): SkyGradient {
+export function getSkyGradient(theme: Theme, sunElevationDeg: number): SkyGradient {
+  const { stops } = getSkyPalette(theme);
   const lowerStop = stops.filter((stop) => stop.elevationDeg <= sunElevationDeg).pop() ?? stops[0];
   const upperStop = stops.find((stop) => stop.elevationDeg > sunElevationDeg) ?? lowerStop;
   const spanDeg = upperStop.elevationDeg - lowerStop.elevationDeg;

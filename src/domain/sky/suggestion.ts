@@ -1,7 +1,7 @@
 import type { WeatherSnapshot } from '@/types/weather';
 
-import { HOUR_MS, MINUTE_MS } from '../time/durations';
-import type { Interval } from '../time/interval';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
+import { containsTime, type Interval } from '../time/interval';
 import { findWeatherAt } from '../weather/findWeatherAt';
 import type { Opportunity } from './opportunities';
 import { getSkyCondition, type SkyCondition } from './skyCondition';
@@ -48,20 +48,42 @@ function getBaseScore({ opportunity, skyCondition }: Suggestion): number {
   return SCORES[opportunity.type][skyCondition];
 }
 
-/** Picks the most rewarding opportunity that is in progress or starts in `range`, preferring sooner ones. */
+function rankSuggestions(
+  suggestions: Suggestion[],
+  getPenalty: (suggestion: Suggestion) => number,
+): Suggestion[] {
+  const getScore = (suggestion: Suggestion) => getBaseScore(suggestion) - getPenalty(suggestion);
+  return suggestions
+    .filter((suggestion) => getBaseScore(suggestion) > 0)
+    .sort((left, right) => getScore(right) - getScore(left));
+}
+
+/** Picks the best opportunity that is in progress or starts within 24 hours of `now`, preferring sooner ones. */
 export function chooseSuggestion(
   opportunities: readonly Opportunity[],
   hours: readonly WeatherSnapshot[],
-  range: Interval,
+  now: number,
 ): Suggestion | null {
-  function getScore(suggestion: Suggestion): number {
-    const delayMs = Math.max(0, suggestion.opportunity.start - range.start);
-    return getBaseScore(suggestion) - (delayMs / HOUR_MS) * SCORE_PENALTY_PER_HOUR;
-  }
-
   const suggestions = opportunities
-    .filter(({ start, end }) => start < range.end && end - range.start >= MIN_REMAINING_MS)
-    .map((opportunity) => createSuggestion(opportunity, hours, range.start))
-    .filter((suggestion) => getBaseScore(suggestion) > 0);
-  return suggestions.sort((left, right) => getScore(right) - getScore(left))[0] ?? null;
+    .filter(({ start, end }) => start < now + DAY_MS && end - now >= MIN_REMAINING_MS)
+    .map((opportunity) => createSuggestion(opportunity, hours, now));
+  const getDelayPenalty = ({ opportunity }: Suggestion) =>
+    (Math.max(0, opportunity.start - now) / HOUR_MS) * SCORE_PENALTY_PER_HOUR;
+  return rankSuggestions(suggestions, getDelayPenalty)[0] ?? null;
+}
+
+/**
+ * Picks the best opportunity that starts within `day` or in the night after it. Of two equal ones it picks the
+ * later.
+ */
+export function choosePlannedSuggestion(
+  opportunities: readonly Opportunity[],
+  hours: readonly WeatherSnapshot[],
+  day: Interval,
+): Suggestion | null {
+  const suggestions = opportunities
+    .filter(({ type, start }) => containsTime(day, start) || type === 'milkyWay' || type === 'meteorShower')
+    .map((opportunity) => createSuggestion(opportunity, hours, day.start))
+    .reverse();
+  return rankSuggestions(suggestions, () => 0)[0] ?? null;
 }

@@ -1,11 +1,11 @@
 import type { WeatherSnapshot } from '@/types/weather';
 
-import { DAY_MS, HOUR_MS } from '../../time/durations';
+import { HOUR_MS } from '../../time/durations';
 import { listOpportunities } from '../opportunities';
 import { getSkyCondition } from '../skyCondition';
 import { computeSkyDay, computeSkyNight } from '../skyDay';
 import type { ObserverLocation } from '../solarDay';
-import { chooseSuggestion } from '../suggestion';
+import { choosePlannedSuggestion, chooseSuggestion } from '../suggestion';
 import { createSuggestionInputs } from '../suggestionInputs';
 import { formatLocalTime, LISBON, LONGYEARBYEN, parseLocalTime } from './skyFixtures';
 
@@ -33,7 +33,7 @@ function chooseSuggestionAt(
     time: now + hourIndex * HOUR_MS,
   }));
   const opportunities = listOpportunities(computeSkyDay(location, date), computeSkyNight(location, date));
-  const suggestion = chooseSuggestion(opportunities, hours, { start: now, end: now + DAY_MS });
+  const suggestion = chooseSuggestion(opportunities, hours, now);
   if (!suggestion) throw new Error(`No suggestion at dateTime ${dateTime}`);
   return suggestion;
 }
@@ -70,6 +70,18 @@ test('moves on from an opportunity in its last minutes', () => {
   expect(chooseSuggestionAt('2027-08-06 20:57', { cloudCoverPct: 40 }).opportunity.end).toBeGreaterThan(
     parseLocalTime(LISBON, '2027-08-06 21:00'),
   );
+});
+
+test.each([
+  ['2027-08-06', 'golden', '2027-08-06 20:05'],
+  ['2027-08-12', 'meteorShower', '2027-08-13 02:55'],
+])('for the planned date %s, suggests %s', (date, type, expectedStart) => {
+  const day = computeSkyDay(LISBON, date);
+  const opportunities = listOpportunities(day, computeSkyNight(LISBON, date));
+  expect(choosePlannedSuggestion(opportunities, [], day.sun)?.opportunity).toMatchObject({
+    type,
+    start: parseLocalTime(LISBON, expectedStart),
+  });
 });
 
 test('claims no weather without a forecast', () => {

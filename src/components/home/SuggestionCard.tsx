@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SUBJECT_ICONS } from '@/components/assistant/subjectIcons';
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { formatExposureSummary } from '@/domain/exposure/formatExposure';
+import { formatGearShortName } from '@/domain/gear/gearNames';
+import { useOpenAssistant } from '@/hooks/useOpenAssistant';
+import type { Sky } from '@/hooks/useSky';
+import { useSuggestion } from '@/hooks/useSuggestion';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { t } from '@/i18n';
+import { spacing } from '@/theme/metrics';
+
+import { describeSuggestion } from './describeSuggestion';
+
+export function SuggestionCard({ sky }: { sky: Sky }) {
+  const timeFormat = useTimeFormat(sky.location.timeZone);
+  const openAssistant = useOpenAssistant();
+  const result = useSuggestion(sky);
+  if (!result) return null;
+
+  const { suggestion, inputs, gear } = result;
+  const title = describeSuggestion(suggestion, inputs.subject, sky.now, timeFormat);
+  const settings = formatExposureSummary(result.settings);
+  const detail = gear
+    ? t('home.suggestion.withGear', { gear: formatGearShortName(gear), settings })
+    : t('home.suggestion.withoutGear', { settings });
+  return (
+    <Card
+      accessibilityLabel={`${title}. ${detail}`}
+      onPress={() => openAssistant(inputs, 'result')}
+      style={styles.card}
+    >
+      <IconBadge icon={SUBJECT_ICONS[inputs.subject]} size={44} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="secondary">{detail}</AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingRight: spacing.md },
+  text: { flex: 1, gap: spacing.xxs },
+});

@@ -1,0 +1,26 @@
+import type { Suggestion } from '@/domain/sky/suggestion';
+import { formatTime, type TimeFormat } from '@/domain/time/formatTime';
+import { containsTime } from '@/domain/time/interval';
+import { t } from '@/i18n';
+import type { Subject } from '@/types/assistant';
+
+/** Formats a suggestion as "Golden hour at 20:41, clear sky: landscape". An unknown sky is left out. */
+export function describeSuggestion(
+  { opportunity, skyCondition }: Suggestion,
+  subject: Subject,
+  now: number,
+  timeFormat: TimeFormat,
+): string {
+  const name =
+    opportunity.type === 'meteorShower'
+      ? t(`home.meteors.name.${opportunity.showerCode}`)
+      : t(`home.suggestion.name.${opportunity.type}`);
+  const event = containsTime(opportunity, now)
+    ? t('home.suggestion.eventNow', { name })
+    : t('home.suggestion.eventAt', { name, time: formatTime(opportunity.start, timeFormat) });
+  const subjectLabel = t(`exposure.subject.${subject}`);
+  const params = { event, subject: subject === 'moon' ? subjectLabel : subjectLabel.toLowerCase() };
+  return skyCondition === 'unknown'
+    ? t('home.suggestion.title', params)
+    : t('home.suggestion.titleWithSky', { ...params, sky: t(`home.suggestion.sky.${skyCondition}`) });
+}
