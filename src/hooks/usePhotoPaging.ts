@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { matchesFilter } from '@/domain/photos/galleryItems';
+import { filterPhotos } from '@/domain/photos/galleryItems';
 
 import { useGalleryFilter, useGalleryPhotos } from './useGalleryPhotos';
 import { useCollection, useRecord } from './useRecords';
@@ -28,9 +28,7 @@ export function usePhotoPaging(photoId: string, { sessionId, list }: PhotoListPa
     // The open photo stays in the list when a new rating takes it out of the filter.
     const ids =
       list === 'gallery'
-        ? galleryPhotos
-            .filter((photo) => photo.id === photoId || matchesFilter(photo, filter))
-            .map(({ id }) => id)
+        ? filterPhotos(galleryPhotos, filter, photoId).map(({ id }) => id)
         : (sessionPhotoIds ?? []).filter((id) => byId.has(id));
     const index = ids.indexOf(photoId);
     if (index < 0) return { index: 0, count: 1, previousId: undefined, nextId: undefined };

@@ -3,7 +3,7 @@ import { type ReactNode, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
-import { matchesFilter } from '@/domain/photos/galleryItems';
+import { filterPhotos } from '@/domain/photos/galleryItems';
 import { useGalleryFilter, useGalleryPhotos } from '@/hooks/useGalleryPhotos';
 import { usePhotoSelection } from '@/hooks/usePhotoSelection';
 import { useIsPro } from '@/hooks/usePro';
@@ -32,7 +32,7 @@ function ScrollableState({ children }: { children: ReactNode }) {
 function FilteredGallery({ photos }: { photos: readonly Photo[] }) {
   const [filter, setFilter] = useGalleryFilter();
   const { selectedIds, toggle, start, end } = usePhotoSelection();
-  const shownPhotos = useMemo(() => photos.filter((photo) => matchesFilter(photo, filter)), [filter, photos]);
+  const shownPhotos = useMemo(() => filterPhotos(photos, filter), [filter, photos]);
 
   return (
     <>

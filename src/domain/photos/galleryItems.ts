@@ -17,40 +17,20 @@ export function selectGalleryPhotos(photos: readonly Photo[], isPro: boolean): r
   return isPro ? photos : photos.filter((photo) => !photo.isSessionOnly);
 }
 
-export function matchesFilter(photo: Photo, { rating, gearId }: GalleryFilter): boolean {
+function matchesFilter(photo: Photo, { rating, gearId }: GalleryFilter): boolean {
   if (gearId !== undefined && !photo.gearIds.includes(gearId)) return false;
   if (rating === 'unrated') return photo.rating === undefined;
   return rating === undefined || (photo.rating ?? 0) >= rating;
 }
 
-/** Newest first and undated photos last. The frames of a burst share a second, and follow their import order. */
-function comparePhotos(left: Photo, right: Photo): number {
-  if (left.takenAt !== right.takenAt) return (left.takenAt ?? '') < (right.takenAt ?? '') ? 1 : -1;
-  return right.createdAt - left.createdAt || (left.id < right.id ? 1 : -1);
-}
-
-/**
- * Returns a function that sorts photos for the gallery. An edit keeps every photo's index in its collection, so
- * the function reuses the previous order unless a photo was added, removed or redated.
- */
-export function createPhotoSorter(): (photos: readonly Photo[]) => readonly Photo[] {
-  let previousPhotos: readonly Photo[] = [];
-  let sortedIndexes: number[] = [];
-
-  function hasSameOrder(photo: Photo, index: number): boolean {
-    const previous = previousPhotos[index];
-    return photo === previous || (photo.id === previous?.id && photo.takenAt === previous.takenAt);
-  }
-
-  return (photos) => {
-    if (photos.length !== previousPhotos.length || !photos.every(hasSameOrder)) {
-      sortedIndexes = photos
-        .map((_, index) => index)
-        .sort((left, right) => comparePhotos(photos[left] as Photo, photos[right] as Photo));
-    }
-    previousPhotos = photos;
-    return sortedIndexes.map((index) => photos[index] as Photo);
-  };
+/** The photo `keptId` passes whatever the filter. */
+export function filterPhotos(
+  photos: readonly Photo[],
+  filter: GalleryFilter,
+  keptId?: string,
+): readonly Photo[] {
+  if (filter.rating === undefined && filter.gearId === undefined) return photos;
+  return photos.filter((photo) => matchesFilter(photo, filter) || photo.id === keptId);
 }
 
 /** Puts a heading before the first photo of each month. */

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createPhotoSorter, type GalleryFilter } from '@/domain/photos/galleryItems';
+import { createPhotoSorter } from '@/domain/photos/createPhotoSorter';
+import type { GalleryFilter } from '@/domain/photos/galleryItems';
 
 import { defineStore } from '../defineStore';
 
