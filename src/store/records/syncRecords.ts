@@ -47,6 +47,8 @@ function mergeRemoteVersion(
   const order = compareVersions(version, localEntry);
   if (order < 0) return null;
   if (order === 0) return localEntry.syncScope === syncScope ? null : { ...localEntry, syncScope };
+  // The server resolves a conflict with a pending change when that is pushed, and delivers the winner again.
+  if (localEntry.syncScope !== syncScope) return null;
   if (version.record) return { ...version, syncScope };
   const retainedMediaKeys = localEntry.record
     ? getMediaKeys(localEntry.record)
@@ -54,7 +56,7 @@ function mergeRemoteVersion(
   return { ...version, syncScope, retainedMediaKeys };
 }
 
-/** Stores each of the validated `versions` that wins over the local one. Free limits do not apply. */
+/** Stores each of the validated `versions` that wins over a synced local one. Free limits do not apply. */
 export function applyRemoteVersions(
   services: Services,
   versions: readonly RecordVersion[],
