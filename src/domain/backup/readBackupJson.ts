@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { COLLECTION_NAMES, COLLECTION_SCHEMAS, type CollectionName } from '@/types/collections';
+import { timestampSchema } from '@/types/common';
 
 import { type Backup, BACKUP_FORMAT_NAME, BACKUP_FORMAT_VERSION, type BackupRecords } from './backupFormat';
 import type { ProduceChunks } from './files';
@@ -8,13 +9,12 @@ import { assertWithinSizeLimit } from './limits';
 import { createProgressCounter, type ReportProgress, scaleProgress } from './progress';
 import { TransferError } from './TransferError';
 
-const headerSchema = z.object({
-  format: z.literal(BACKUP_FORMAT_NAME),
-  formatVersion: z.number().int().positive(),
-});
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT_NAME) });
+const newerVersionSchema = z.object({ formatVersion: z.number().gt(BACKUP_FORMAT_VERSION) });
 
-const bodySchema = z.object({
-  exportedAt: z.string().datetime({ offset: true }),
+const envelopeSchema = z.object({
+  formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+  exportedAt: z.string().datetime({ offset: true }).transform(Date.parse).pipe(timestampSchema),
   records: z.record(
     z.enum(COLLECTION_NAMES as [CollectionName, ...CollectionName[]]),
     z.custom<unknown[]>(Array.isArray),
@@ -22,6 +22,7 @@ const bodySchema = z.object({
 });
 
 const DECODE_PROGRESS_SHARE = 0.2;
+const MAX_QUOTED_LENGTH = 40;
 
 /** `TextDecoder` removes a byte-order mark. */
 async function decodeText(produceChunks: ProduceChunks, addProgress: (byteCount: number) => Promise<void>) {
@@ -38,33 +39,38 @@ async function decodeText(produceChunks: ProduceChunks, addProgress: (byteCount:
   return parts.join('');
 }
 
+function getSyntaxErrorCause(text: string): 'notBackup' | 'truncatedJson' | 'invalidJson' {
+  if (!text.includes(`"${BACKUP_FORMAT_NAME}"`)) return 'notBackup';
+  const hasUnclosedBrace = text.split('{').length > text.split('}').length;
+  return hasUnclosedBrace ? 'truncatedJson' : 'invalidJson';
+}
+
 function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (cause) {
-    const isBackup = text.includes(`"${BACKUP_FORMAT_NAME}"`);
-    throw new TransferError(
-      { key: `dataTransfer.error.${isBackup ? 'invalidJson' : 'notBackup'}` },
-      { cause },
-    );
+    throw new TransferError({ key: `dataTransfer.error.${getSyntaxErrorCause(text)}` }, { cause });
   }
 }
 
-function getInvalidField({ issues }: z.ZodError): string {
-  return issues[0]?.path.join('.') ?? '';
+/** Returns the path of the first invalid field of `input`, and its value as JSON. */
+function describeIssue({ issues: [issue] }: z.ZodError, input: unknown): { field: string; value: string } {
+  const path = issue?.path ?? [];
+  const value = path.reduce((parent, key) => (parent as Record<string, unknown> | null)?.[key], input);
+  return { field: path.join('.') || 'id', value: JSON.stringify(value)?.slice(0, MAX_QUOTED_LENGTH) ?? '—' };
 }
 
-function parseEnvelope(document: unknown): z.infer<typeof bodySchema> {
-  const header = headerSchema.safeParse(document);
-  if (!header.success) throw new TransferError({ key: 'dataTransfer.error.notBackup' });
-  if (header.data.formatVersion > BACKUP_FORMAT_VERSION) {
+function parseEnvelope(document: unknown): z.infer<typeof envelopeSchema> {
+  if (!formatSchema.safeParse(document).success)
+    throw new TransferError({ key: 'dataTransfer.error.notBackup' });
+  if (newerVersionSchema.safeParse(document).success) {
     throw new TransferError({ key: 'dataTransfer.error.newerVersion' });
   }
-  const body = bodySchema.safeParse(document);
-  if (body.success) return body.data;
+  const result = envelopeSchema.safeParse(document);
+  if (result.success) return result.data;
   throw new TransferError({
     key: 'dataTransfer.error.invalidField',
-    params: { field: getInvalidField(body.error) },
+    params: describeIssue(result.error, document),
   });
 }
 
@@ -78,8 +84,10 @@ async function validateCollection(
     const result = COLLECTION_SCHEMAS[collection].safeParse(value);
     const params = { collection, position: index + 1 };
     if (!result.success) {
-      const field = getInvalidField(result.error) || 'id';
-      throw new TransferError({ key: 'dataTransfer.error.invalidRecord', params: { ...params, field } });
+      throw new TransferError({
+        key: 'dataTransfer.error.invalidRecord',
+        params: { ...params, ...describeIssue(result.error, value) },
+      });
     }
     if (ids.has(result.data.id)) throw new TransferError({ key: 'dataTransfer.error.duplicateId', params });
     ids.add(result.data.id);
@@ -106,5 +114,5 @@ export async function readBackupJson(
   );
   for (const [name, values] of collections) await validateCollection(name, values, addProgress);
   const validatedRecords: object = Object.fromEntries(collections);
-  return { exportedAt: Date.parse(exportedAt), records: validatedRecords as BackupRecords };
+  return { exportedAt, records: validatedRecords as BackupRecords };
 }

@@ -67,7 +67,18 @@ describe('refused files', () => {
 
   it('refuses a truncated export', async () => {
     const text = await getExportText();
-    await expect(readContent(text.slice(0, -20))).rejects.toMatchObject(toRefusal('invalidJson'));
+    await expect(readContent(text.slice(0, -20))).rejects.toMatchObject(toRefusal('truncatedJson'));
+  });
+
+  it('tells a syntax error from truncation', async () => {
+    const text = `// My backup\n${await getExportText()}`;
+    await expect(readContent(text)).rejects.toMatchObject(toRefusal('invalidJson'));
+  });
+
+  it('names a format version that is not a number', async () => {
+    await expect(readWithChanges({ formatVersion: '1' })).rejects.toMatchObject(
+      toRefusal('invalidField', { field: 'formatVersion', value: '"1"' }),
+    );
   });
 
   it('refuses Latin-1 text instead of replacing its accents', async () => {
@@ -85,10 +96,10 @@ describe('refused files', () => {
     await expect(result).rejects.toMatchObject(toRefusal('invalidField', { field: 'records.cameras' }));
   });
 
-  it('names the position and field of an invalid record', async () => {
+  it('names the position, field and value of an invalid record', async () => {
     const result = readWithChanges({ records: { gear: [...gear, createGearFixture({ currentValue: -1 })] } });
     await expect(result).rejects.toMatchObject(
-      toRefusal('invalidRecord', { collection: 'gear', position: 2, field: 'currentValue' }),
+      toRefusal('invalidRecord', { collection: 'gear', position: 2, field: 'currentValue', value: '-1' }),
     );
   });
 

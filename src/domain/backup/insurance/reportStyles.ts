@@ -27,6 +27,7 @@ h2 { font-size: 13pt; margin: 20pt 0 6pt; }
 h3 { font-size: 11pt; }
 header { border-bottom: 2pt solid #ffb224; padding-bottom: 12pt; }
 header dl { margin-top: 10pt; }
+header dl > .wide { flex: 3; }
 header dd { font-size: 11pt; font-weight: 600; }
 dl { display: flex; gap: 12pt; margin-top: 6pt; }
 dl > div { flex: 1; }

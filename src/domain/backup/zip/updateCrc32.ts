@@ -40,8 +40,9 @@ export function updateCrc32(crc: number, bytes: Uint8Array): number {
   const words = new Int32Array(new Uint8Array(bytes).buffer, 0, wordCount);
   let register = ~crc;
   for (let wordIndex = 0; wordIndex < wordCount; wordIndex += 1) {
-    register ^= words[wordIndex] ?? 0;
-    register = (after4Bytes[register & 0xffff] ?? 0) ^ (after2Bytes[register >>> 16] ?? 0);
+    // Every index is in range by construction, and `?? 0` would cost 30 % here.
+    register ^= words[wordIndex] as number;
+    register = (after4Bytes[register & 0xffff] as number) ^ (after2Bytes[register >>> 16] as number);
   }
   for (const byte of bytes.subarray(wordCount * 4)) {
     register = (after1Byte[(register ^ byte) & 0xff] ?? 0) ^ (register >>> 8);
