@@ -2,7 +2,12 @@ import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 
-import { createSheetFormSchema, createSheetFormValues, type SheetFields } from '@/domain/sheets/sheetForm';
+import {
+  createSheetFormSchema,
+  createSheetFormValues,
+  type SheetFields,
+  type SheetFormValues,
+} from '@/domain/sheets/sheetForm';
 import { addRecord, updateRecord } from '@/store/records/editRecords';
 import type { SettingsSheet } from '@/types/sheet';
 
@@ -16,7 +21,7 @@ export function useSheetForm(sheet: SettingsSheet | undefined) {
   const services = useServices();
   const { decimalSeparator } = services.locale;
   const schema = useMemo(() => createSheetFormSchema(decimalSeparator), [decimalSeparator]);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm<SheetFormValues, unknown, SheetFields>({
     resolver: standardSchemaResolver(schema),
     defaultValues: createSheetFormValues(sheet, decimalSeparator),
   });

@@ -3,8 +3,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { CARD_GAP, SCREEN_MARGIN } from '@/constants/layout';
 import { ASSISTANT_STEPS } from '@/domain/exposure/assistantDraft';
-import { openProScreen } from '@/hooks/navigation';
 import { useAssistant } from '@/hooks/useAssistant';
+import { useRequirePro } from '@/hooks/usePro';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 
@@ -35,6 +35,7 @@ const KEYBOARD_CLEARANCE = 150;
 
 export function AssistantScreen() {
   const assistant = useAssistant();
+  const requirePro = useRequirePro();
   const { inputs, isPro, selectStep, changeDraft } = assistant;
   const isExpert = inputs.expert !== undefined;
   const steps = ASSISTANT_STEPS.filter((name) => isExpert || name !== 'expert');
@@ -43,7 +44,7 @@ export function AssistantScreen() {
   const StepContent = STEP_COMPONENTS[step];
 
   function toggleExpertMode() {
-    if (!isPro) return openProScreen('expert');
+    if (!requirePro('expert')) return;
     changeDraft({ expert: isExpert ? undefined : {} });
     if (!isExpert) selectStep('expert');
   }
@@ -82,7 +83,8 @@ export function AssistantScreen() {
           <Button
             label={t('assistant.next', { step: t(`assistant.step.${nextStep}`) })}
             size="small"
-            variant="secondary"
+            variant="tinted"
+            icon="arrow-forward"
             onPress={() => selectStep(nextStep)}
             style={styles.next}
           />

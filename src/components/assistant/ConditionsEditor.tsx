@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import type { Conditions } from '@/domain/exposure/assistantDraft';
+import { createLightChanges, type Conditions } from '@/domain/exposure/assistantDraft';
 import { formatElevation } from '@/domain/exposure/formatExposure';
 import { getSolarPhase } from '@/domain/sky/solarPhase';
 import { formatSpeed } from '@/domain/units/formatUnits';
@@ -36,7 +36,7 @@ export function describeSun(sunElevationDeg: number): string {
   });
 }
 
-/** Sliders that replace the live sun elevation, cloud and wind. */
+/** Sliders that replace the live sun elevation, cloud and wind, and make them the source of the light. */
 export function ConditionsEditor({
   assistant: { draft, inputs, liveSky, changeDraft },
 }: {
@@ -49,7 +49,8 @@ export function ConditionsEditor({
   const unknownText = t('assistant.conditions.unknown');
 
   function changeConditions(changes: Conditions) {
-    changeDraft({ conditions: { sunElevationDeg, weather, ...changes } });
+    const lightChanges = inputs.isOutsideNow ? {} : createLightChanges(undefined);
+    changeDraft({ ...lightChanges, conditions: { sunElevationDeg, weather, ...changes } });
   }
 
   function changeWeather(changes: Partial<WeatherSnapshot>) {

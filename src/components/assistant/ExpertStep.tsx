@@ -4,9 +4,8 @@ import { useExpertForm } from '@/hooks/useExpertForm';
 import { t } from '@/i18n';
 import { LIGHT_DIRECTIONS } from '@/types/assistant';
 
-import { Chip } from '../ui/Chip';
+import { Chip, ChipWrap } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
-import { ChipScroller } from '../ui/ChipScroller';
 import { FormNumberField } from '../ui/FormNumberField';
 
 const SURFACES = [
@@ -29,7 +28,7 @@ export function ExpertStep({ assistant: { inputs, changeDraft } }: { assistant: 
         hint={t('assistant.expert.reflectanceHint')}
         suffix="%"
       />
-      <ChipScroller>
+      <ChipWrap>
         {SURFACES.map(({ name, reflectancePct }) => (
           <Chip
             key={name}
@@ -39,7 +38,7 @@ export function ExpertStep({ assistant: { inputs, changeDraft } }: { assistant: 
             onPress={() => setReflectance(reflectancePct)}
           />
         ))}
-      </ChipScroller>
+      </ChipWrap>
       <ChipGroup
         label={t('assistant.expert.lightDirection')}
         choices={LIGHT_DIRECTIONS.map((value) => ({ value, label: t(`exposure.lightDirection.${value}`) }))}

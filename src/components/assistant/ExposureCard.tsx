@@ -52,7 +52,10 @@ export function ExposureCard({ assistant: { inputs, advice, refineDraft } }: { a
       <View style={styles.controls}>
         {selectedSetting && (
           <ValueSlider
-            showsHeader={false}
+            endLabels={[
+              t(`assistant.result.lower.${selectedSetting}`),
+              t(`assistant.result.higher.${selectedSetting}`),
+            ]}
             label={t(`exposure.setting.${selectedSetting}`)}
             values={advice.scales[selectedSetting]}
             value={advice.settings[selectedSetting]}

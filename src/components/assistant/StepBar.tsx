@@ -54,7 +54,7 @@ export function StepBar({ steps, currentStep, onSelect }: StepBarProps) {
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN },
   step: {
-    flexGrow: 1,
+    flex: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',

@@ -12,7 +12,6 @@ export function StyleNudge({ assistant: { draft, suggestedStyle, changeDraft } }
       title={t(`assistant.style.lean.${suggestedStyle}`, {
         shots: t(`assistant.style.shots.${draft.subject}`),
       })}
-      message={t('assistant.style.overrideHint')}
       action={{
         label: t('assistant.style.useNeutral'),
         variant: 'plain',

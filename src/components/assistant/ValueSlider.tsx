@@ -23,8 +23,8 @@ interface ValueSliderProps {
   value: number;
   valueText: string;
   onChange(value: number): void;
-  /** False where the value is shown elsewhere. */
-  showsHeader?: boolean;
+  /** Captions of the two ends. They replace the header, for a value that is shown elsewhere. */
+  endLabels?: readonly [lower: string, higher: string];
 }
 
 function findNearestIndex(values: readonly number[], value: number): number {
@@ -33,14 +33,7 @@ function findNearestIndex(values: readonly number[], value: number): number {
 }
 
 /** Selects one of `values` by drag, tap or step buttons, with a haptic tick for each change. */
-export function ValueSlider({
-  label,
-  values,
-  value,
-  valueText,
-  onChange,
-  showsHeader = true,
-}: ValueSliderProps) {
+export function ValueSlider({ label, values, value, valueText, onChange, endLabels }: ValueSliderProps) {
   const styles = useStyles();
   const { haptics } = useServices();
   const [width, setWidth] = useState(0);
@@ -70,7 +63,7 @@ export function ValueSlider({
 
   return (
     <View>
-      {showsHeader && (
+      {!endLabels && (
         <View style={styles.header}>
           <AppText variant="secondaryStrong" color="textSecondary">
             {label}
@@ -111,6 +104,15 @@ export function ValueSlider({
           onPress={() => selectIndex(index + 1)}
         />
       </View>
+      {endLabels && (
+        <View style={styles.endLabels}>
+          {endLabels.map((endLabel) => (
+            <AppText key={endLabel} variant="caption" align="center" style={styles.endLabel}>
+              {endLabel}
+            </AppText>
+          ))}
+        </View>
+      )}
     </View>
   );
 }
@@ -124,6 +126,8 @@ const useStyles = createThemedStyles((colors) => ({
     columnGap: spacing.sm,
     marginBottom: 6,
   },
+  endLabels: { flexDirection: 'row', justifyContent: 'space-between', marginTop: spacing.xs },
+  endLabel: { minWidth: MIN_TOUCH_SIZE },
   controls: { flexDirection: 'row', gap: spacing.sm },
   slider: { flex: 1, height: MIN_TOUCH_SIZE, justifyContent: 'center' },
   track: { height: 6, borderRadius: radius.pill, backgroundColor: colors.border, overflow: 'hidden' },

@@ -92,7 +92,6 @@ export const assistant = {
   },
   style: {
     title: 'Style',
-    overrideHint: 'From your sessions rated 4 stars or more.',
     useNeutral: 'Use neutral',
     lean: { bright: 'Your best %{shots} lean bright', moody: 'Your best %{shots} lean moody' },
     shots: {
@@ -144,6 +143,8 @@ export const assistant = {
     viewSheet: 'View sheet',
     adjustHint: 'Tap a value to change it. The others follow.',
     adjust: 'Adjust %{setting}, %{value}',
+    lower: { shutterS: 'Faster', aperture: 'Wider', iso: 'Cleaner' },
+    higher: { shutterS: 'Slower', aperture: 'Narrower', iso: 'Noisier' },
     meter: 'Exposure meter: %{value}',
     addGear: 'Add your gear',
     basedOn: 'Based on',

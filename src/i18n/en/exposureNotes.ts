@@ -74,7 +74,7 @@ export const exposureTips = {
   bracketing: 'The sky is far brighter than the ground. Bracket three frames, 2 EV apart.',
   weather: {
     rain: '%{percent}% chance of rain or snow: pack a cover and a lens cloth.',
-    cloud: '%{percent}% cloud may hide the sky.',
+    cloud: '%{percent}% cloud at the moment: it may hide the sky.',
     fog: 'Fog fools the meter into grey. Check the histogram and lift if needed.',
     wind: 'A wind of %{speed} can shake a tripod. Keep it low and take off the strap.',
     frost: 'Batteries fade in frost. Keep a spare in a warm pocket.',
