@@ -1,6 +1,8 @@
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 
+import type { Services } from '@/services/Services';
+import { getHomeDateStore } from '@/store/homeDateStore';
 import { getReminderAlertStore } from '@/store/reminders/reminderAlertStore';
 import { selectReminderLocation } from '@/store/reminders/selectReminderLocation';
 
@@ -8,7 +10,8 @@ import { usePreference } from './usePreferences';
 import { useCollection } from './useRecords';
 import { useAppStore, useServices } from './useServices';
 
-function openHome(): void {
+function openHomeOnToday(services: Services): void {
+  getHomeDateStore(services).getState().setSelectedDate(null);
   if (router.canDismiss()) router.dismissAll();
   router.navigate('/');
 }
@@ -32,7 +35,9 @@ export function useReminderScheduling(): void {
   useEffect(
     () =>
       services.notifications.onOpen((reminderId) => {
-        selectReminderLocation(services, reminderId).then(openHome).catch(services.logError);
+        selectReminderLocation(services, reminderId)
+          .then(() => openHomeOnToday(services))
+          .catch(services.logError);
       }),
     [services],
   );

@@ -32,7 +32,7 @@ const grantPermissions: PreviewOptions['prepare'] = ({ services }) => {
   services.notifications.permission = 'granted';
 };
 
-captureScreen('reminders-locked', { path });
+captureScreen('reminders-locked', { path, prepare: grantPermissions });
 captureScreen('reminders-empty', { path, isPro: true });
 captureScreen('reminders-list', { path, records, isPro: true, prepare: grantPermissions });
 captureScreen('reminders-alerts-off', {

@@ -17,6 +17,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { LoadingState } from '../ui/LoadingState';
+import { SectionLabel } from '../ui/SectionLabel';
 
 interface LocationSearchResultsProps {
   query: string;
@@ -75,6 +76,7 @@ export function LocationSearchResults(props: LocationSearchResultsProps) {
 
   return (
     <>
+      {hasOtherResults && <SectionLabel>{t('locations.search.cities')}</SectionLabel>}
       <ListGroup>
         {cities.map((city, index) => (
           // Index keys let a keystroke update the rows instead of remounting them.

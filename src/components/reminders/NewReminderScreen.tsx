@@ -1,18 +1,22 @@
 import { createReminderFormValues } from '@/domain/reminders/reminderForm';
 import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { useIsPro } from '@/hooks/usePro';
 import { t } from '@/i18n';
 
 import { LoadingState } from '../ui/LoadingState';
 import { StackScreen } from '../ui/Screen';
+import { LockedReminders } from './LockedReminders';
 import { ReminderEditor } from './ReminderEditor';
 
-/** The editor of a new reminder at the active location. */
+/** The editor of a new reminder at the active location. Adding one needs Pro. */
 export function NewReminderScreen() {
+  const isPro = useIsPro();
   const { location, status } = useActiveLocation();
-  if (status !== 'loading') return <ReminderEditor defaultValues={createReminderFormValues(location)} />;
+  if (isPro && status !== 'loading')
+    return <ReminderEditor defaultValues={createReminderFormValues(location)} />;
   return (
     <StackScreen dismissal="close" title={t('reminders.add')}>
-      <LoadingState />
+      {isPro ? <LoadingState /> : <LockedReminders />}
     </StackScreen>
   );
 }

@@ -7,7 +7,7 @@ import { spacing } from '@/theme/metrics';
 
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { LightBadge } from './LightBadge';
+import { PhaseBadge } from './PhaseBadge';
 
 function NextAlertTexts({ rule }: { rule: ReminderRule }) {
   const next = useNextOccurrence(rule);
@@ -27,7 +27,7 @@ function NextAlertTexts({ rule }: { rule: ReminderRule }) {
 export function NextAlertCard({ rule }: { rule: ReminderRule | undefined }) {
   return (
     <Card style={styles.card}>
-      <LightBadge phase={rule?.phase ?? 'golden'} isMuted={!rule} />
+      <PhaseBadge phase={rule?.phase ?? 'golden'} isMuted={!rule} />
       <View accessible style={styles.texts}>
         <AppText variant="label">{t('reminders.next.label')}</AppText>
         {rule ? (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { isNearby } from '@/domain/locations/distance';
-import { useIsPro, useRequirePro } from '@/hooks/usePro';
+import { useIsPro } from '@/hooks/usePro';
 import { useRecordState } from '@/hooks/useRecords';
 import { useAppStore } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -13,7 +13,6 @@ import { Button } from '../ui/Button';
 /** Starts a reminder at the active location, or opens the list when `location` has reminders already. */
 export function RemindMeButton({ location }: { location: Coordinates }) {
   const isPro = useIsPro();
-  const requirePro = useRequirePro();
   const areAlertsOff = useAppStore(getReminderAlertStore, selectAreAlertsOff);
   const count = useRecordState(
     'reminders',
@@ -35,7 +34,7 @@ export function RemindMeButton({ location }: { location: Coordinates }) {
       variant="secondary"
       icon={isPro ? 'notifications-outline' : 'lock-closed'}
       label={t('reminders.remindMe')}
-      onPress={() => requirePro('reminders') && router.navigate('/reminders/edit')}
+      onPress={() => router.navigate('/reminders/edit')}
     />
   );
 }

@@ -8,7 +8,6 @@ import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
-import { useRequirePro } from '@/hooks/usePro';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import { t } from '@/i18n';
@@ -24,13 +23,12 @@ import { ReminderFields } from './ReminderFields';
 
 interface ReminderEditorProps {
   defaultValues: ReminderFormValues;
-  /** Without it, saving adds a reminder, which needs Pro. */
+  /** Without it, saving adds a reminder. */
   reminderId?: string;
 }
 
 export function ReminderEditor({ defaultValues, reminderId }: ReminderEditorProps) {
   const services = useServices();
-  const requirePro = useRequirePro();
   const showToast = useToast();
   const deleteWithUndo = useDeleteWithUndo();
   const { control, handleSubmit, formState } = useForm<ReminderFormValues, unknown, ReminderRule>({
@@ -44,7 +42,6 @@ export function ReminderEditor({ defaultValues, reminderId }: ReminderEditorProp
   const [openSettings] = useAsyncAction(() => services.systemSettings.open(), 'reminders.settingsFailed');
 
   async function saveReminder(rule: ReminderRule): Promise<void> {
-    if (!reminderId && !requirePro('reminders')) return;
     // Saving turns a reminder on, as the preview of its next alert promises.
     const fields = { ...rule, enabled: true };
     if (reminderId) await updateRecord(services, 'reminders', reminderId, fields);

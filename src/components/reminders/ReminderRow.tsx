@@ -18,7 +18,7 @@ import { ListRow } from '../ui/ListRow';
 import { SwipeableRow } from '../ui/SwipeableRow';
 import { SwitchIndicator } from '../ui/SwitchRow';
 import { Touchable } from '../ui/Touchable';
-import { LightBadge } from './LightBadge';
+import { PhaseBadge } from './PhaseBadge';
 
 function NextAlertText({ reminder }: { reminder: Reminder }) {
   const next = useNextOccurrence(reminder);
@@ -58,7 +58,7 @@ export const ReminderRow = memo(function ReminderRow({ reminder }: { reminder: R
           <View style={styles.main}>
             <ListRow
               {...accessibilityProps}
-              leading={<LightBadge phase={phase} isMuted={!enabled} />}
+              leading={<PhaseBadge phase={phase} isMuted={!enabled} />}
               title={light}
               subtitle={`${placeLabel}\n${timing.join(' · ')}`}
               trailing={null}

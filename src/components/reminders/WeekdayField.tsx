@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import { MIN_TOUCH_SIZE, SCREEN_MARGIN } from '@/constants/layout';
 import { WEEKDAYS_FROM_MONDAY } from '@/domain/reminders/describeReminder';
 import { formatWeekday } from '@/domain/time/formatDate';
 import { t } from '@/i18n';
@@ -11,6 +11,8 @@ import { AppText } from '../ui/AppText';
 import { FieldFrame } from '../ui/FieldFrame';
 import { Touchable } from '../ui/Touchable';
 
+const SINGLE_LINE_MIN_WIDTH = 7 * MIN_TOUCH_SIZE + 6 * spacing.xs + 2 * SCREEN_MARGIN;
+
 interface WeekdayFieldProps {
   /** 0 is Sunday. */
   value: readonly number[];
@@ -20,6 +22,7 @@ interface WeekdayFieldProps {
 
 export function WeekdayField({ value, onChange, error }: WeekdayFieldProps) {
   const styles = useStyles();
+  const fitsOneLine = useWindowDimensions().width >= SINGLE_LINE_MIN_WIDTH;
   return (
     <FieldFrame label={t('reminders.weekdays.label')} error={error}>
       <View style={styles.row}>
@@ -34,7 +37,11 @@ export function WeekdayField({ value, onChange, error }: WeekdayFieldProps) {
               onPress={() =>
                 onChange(isSelected ? value.filter((other) => other !== weekday) : [...value, weekday].sort())
               }
-              style={[styles.day, isSelected && styles.selectedDay]}
+              style={[
+                styles.day,
+                fitsOneLine ? styles.seventhWidth : styles.quarterWidth,
+                isSelected && styles.selectedDay,
+              ]}
             >
               <AppText
                 variant="secondaryStrong"
@@ -54,12 +61,13 @@ export function WeekdayField({ value, onChange, error }: WeekdayFieldProps) {
 const useStyles = createThemedStyles((colors) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
   day: {
-    width: MIN_TOUCH_SIZE + 1,
-    height: MIN_TOUCH_SIZE + 1,
+    height: MIN_TOUCH_SIZE + spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
     backgroundColor: colors.fill,
   },
+  seventhWidth: { flex: 1 },
+  quarterWidth: { width: '23.8%' },
   selectedDay: { backgroundColor: colors.text },
 }));

@@ -10,7 +10,8 @@ export function searchCities({ buckets }: CityIndex, query: string): City[] {
   const queryWords = toSearchWords(query);
   if (queryWords === '') return [];
   const words = queryWords.split(' ');
-  const patterns = words.map((word) => ` ${word}`);
+  // The word being typed rules out the most candidates, so it is checked first.
+  const patterns = words.map((word) => ` ${word}`).reverse();
   // Every match is in the bucket of each word, except that of a single letter after the first word.
   const [candidates = []] = words
     .filter((word, index) => index === 0 || word.length > 1)
@@ -22,6 +23,7 @@ export function searchCities({ buckets }: CityIndex, query: string): City[] {
   const wordMatches: City[] = [];
   for (const { city, nameWords, allWords } of candidates) {
     if (nameWords === queryWords) exactMatches.push(city);
+    else if (prefixMatches.length === MAX_RESULT_COUNT) continue;
     else if (nameWords.startsWith(queryWords)) prefixMatches.push(city);
     else if (
       wordMatches.length < MAX_RESULT_COUNT &&

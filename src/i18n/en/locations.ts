@@ -7,14 +7,15 @@ export const locations = {
     emptyTitle: 'No city found',
     emptyMessage: 'Try the nearest larger town, or paste the coordinates of your spot.',
     timeZone: 'Time zone: %{zone}',
+    cities: 'Cities',
     credit: 'Cities from GeoNames',
   },
   device: {
     title: 'My position',
     explanation: 'For sun times and the forecast. Approximate is enough.',
     locating: 'Finding your position…',
-    refusedTitle: 'Location access is off',
-    refusedMessage: 'Search for a place instead, or allow location access in your phone’s settings.',
+    refusedTitle: 'Location is off',
+    refusedMessage: 'Search for a place instead.',
     settingsFailed: 'Couldn’t open your phone’s settings.',
     failure: {
       timeout: 'Finding your position took too long. Try again outdoors, or choose a place.',

@@ -57,11 +57,10 @@ export const reminders = {
     title: 'Never miss the good light',
     message: 'Get an alert before golden or blue hour at your place. It follows the sun through the year.',
   },
-  unlock: 'Unlock reminders with Pro',
   settingsFailed: 'Couldn’t open your phone’s settings.',
   alertsOff: {
     title: 'Alerts off',
-    message: 'Your reminders are saved, but they can’t ring until you allow notifications.',
+    message: 'Your reminders are saved, but can’t ring.',
     allow: 'Allow alerts',
   },
   exactAlarms: {
@@ -73,6 +72,6 @@ export const reminders = {
   },
   schedulingFailed: {
     title: 'Couldn’t set your alerts',
-    message: 'Your reminders are saved, but your phone didn’t accept the alerts.',
+    message: 'Your reminders are saved.',
   },
 };

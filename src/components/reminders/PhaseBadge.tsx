@@ -7,7 +7,7 @@ import type { Reminder } from '@/types/reminder';
 import { Icon } from '../ui/Icon';
 
 /** A disc in the colour of the golden or the blue hour. */
-export function LightBadge({ phase, isMuted = false }: { phase: Reminder['phase']; isMuted?: boolean }) {
+export function PhaseBadge({ phase, isMuted = false }: { phase: Reminder['phase']; isMuted?: boolean }) {
   const styles = useStyles();
   const iconColor = phase === 'golden' ? 'onAccent' : 'surface';
   return (

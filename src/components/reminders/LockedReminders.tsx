@@ -1,0 +1,21 @@
+import { useMemo } from 'react';
+
+import { createReminderFormValues, reminderFormSchema } from '@/domain/reminders/reminderForm';
+import { useActiveLocation } from '@/hooks/useActiveLocation';
+
+import { LockedFeature } from '../pro/LockedFeature';
+import { NextAlertCard } from './NextAlertCard';
+
+/** Shows a free user the alert that a new reminder would give at the active location. */
+export function LockedReminders() {
+  const { location } = useActiveLocation();
+  const rule = useMemo(
+    () => reminderFormSchema.safeParse(createReminderFormValues(location)).data,
+    [location],
+  );
+  return (
+    <LockedFeature feature="reminders" icon="notifications">
+      {rule && <NextAlertCard rule={rule} />}
+    </LockedFeature>
+  );
+}
