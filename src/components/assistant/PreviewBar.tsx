@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
-import { describeGear } from '@/domain/exposure/describeInputs';
+import { describeGear, describeLight } from '@/domain/exposure/describeInputs';
 import { formatExposureSummary } from '@/domain/exposure/formatExposure';
 import type { Assistant } from '@/hooks/useAssistant';
 import { t, translateMessage } from '@/i18n';
@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
 /** The answer so far, with its first warning, and the way to the full result. */
-export function PreviewBar({ assistant: { advice, gear } }: { assistant: Assistant }) {
+export function PreviewBar({ assistant: { inputs, advice, gear } }: { assistant: Assistant }) {
   const [warning] = advice.warnings;
   return (
     <Card style={styles.card}>
@@ -24,7 +24,10 @@ export function PreviewBar({ assistant: { advice, gear } }: { assistant: Assista
         >
           {warning
             ? translateMessage(warning.title)
-            : t('assistant.preview.caption', { gear: describeGear(gear.body, gear.lens) })}
+            : t('assistant.preview.caption', {
+                light: describeLight(inputs),
+                gear: describeGear(gear.body, gear.lens),
+              })}
         </AppText>
         <AppText variant="subheading" maxFontSizeMultiplier={1.2} style={styles.summary}>
           {formatExposureSummary(advice.settings)}

@@ -21,6 +21,8 @@ export interface AssistantDraft extends Partial<
   subject: Subject;
   /** Replaces the live sun elevation and weather. */
   conditions?: Conditions;
+  /** The light came with a sheet or a suggestion, so it does not describe the user's surroundings. */
+  hasPrefilledLight?: boolean;
 }
 
 export interface DraftDefaults extends Pick<
@@ -43,7 +45,13 @@ export function createDraft(inputs: Partial<AssistantInputs> & { subject: Subjec
     ...choices
   } = inputs;
   const isSelfContained = inputs.light !== undefined || inputs.measuredEv100 !== undefined;
-  return isSelfContained ? { ...choices, conditions: { sunElevationDeg, weather } } : choices;
+  return isSelfContained
+    ? {
+        ...choices,
+        conditions: { sunElevationDeg, weather },
+        hasPrefilledLight: inputs.measuredEv100 === undefined,
+      }
+    : choices;
 }
 
 /** These subjects imply their light, whatever it is outside. */
@@ -56,7 +64,8 @@ export function selectSubject(draft: AssistantDraft, subject: Subject): Assistan
   if (subject === draft.subject) return draft;
   const { conditions, light, lightDetail, isOutsideNow, measuredEv100, measuredExpComp, scene } = draft;
   const resetDraft = { subject, expert: draft.expert && {} };
-  if (hasOwnLight(subject) || hasOwnLight(draft.subject) || light === 'moon') return resetDraft;
+  const isSkyInvolved = hasOwnLight(subject) || hasOwnLight(draft.subject) || light === 'moon';
+  if (isSkyInvolved || draft.hasPrefilledLight) return resetDraft;
   return {
     ...resetDraft,
     conditions,
@@ -83,6 +92,7 @@ export function createLightChanges(
     light,
     lightDetail,
     isOutsideNow: light === undefined,
+    hasPrefilledLight: false,
     measuredEv100: undefined,
     measuredExpComp: undefined,
     scene: undefined,
@@ -120,6 +130,7 @@ function resolveProInputs(draft: AssistantDraft, defaults: DraftDefaults): Parti
 export function resolveInputs(draft: AssistantDraft, defaults: DraftDefaults): AssistantInputs {
   const {
     conditions: _conditions,
+    hasPrefilledLight: _hasPrefilledLight,
     expert: _expert,
     isOutsideNow: _isOutsideNow,
     style: _style,

@@ -20,7 +20,7 @@ export const assistant = {
   stepLabel: '%{step} step',
   next: 'Next: %{step}',
   expertMode: 'Expert mode',
-  preview: { caption: 'So far · %{gear}', open: 'Settings' },
+  preview: { caption: '%{light} · %{gear}', open: 'Settings' },
   slider: { decrease: 'Decrease %{label}', increase: 'Increase %{label}' },
   light: {
     outsideNow: 'Outside now',

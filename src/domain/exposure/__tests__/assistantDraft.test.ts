@@ -75,6 +75,18 @@ describe('editing a draft', () => {
     });
   });
 
+  test('a new subject drops the light of a reopened request', () => {
+    expect(
+      selectSubject(createDraft({ subject: 'landscape', light: 'sun', lightDetail: 'sunset' }), 'food'),
+    ).toEqual({ subject: 'food' });
+  });
+
+  test('a new subject keeps a measured light', () => {
+    expect(selectSubject(createDraft({ subject: 'landscape', measuredEv100: 9 }), 'food').measuredEv100).toBe(
+      9,
+    );
+  });
+
   test('leaving the night sky drops its light', () => {
     expect(selectSubject({ subject: 'nightSky', light: 'night', lightDetail: 'aurora' }, 'food')).toEqual({
       subject: 'food',
