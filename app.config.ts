@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 const APPLICATION_ID = 'app.fieldstop';
-const ICON_BACKGROUND = '#121110';
+const SPLASH_BACKGROUND = '#121110';
 
 const config: ExpoConfig = {
   name: 'Fieldstop',
@@ -18,7 +18,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
-      backgroundColor: ICON_BACKGROUND,
+      backgroundImage: './assets/adaptive-icon-background.png',
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
@@ -26,11 +26,11 @@ const config: ExpoConfig = {
     'expo-router',
     'expo-localization',
     'expo-background-task',
-    ['expo-notifications', { icon: './assets/monochrome-icon.png', color: '#FFB224' }],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#FFB224' }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: ICON_BACKGROUND },
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: SPLASH_BACKGROUND },
     ],
     [
       'expo-image-picker',

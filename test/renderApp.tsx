@@ -11,6 +11,9 @@ import { fakeDateTimePicker } from '../dev/fakes/FakeDateTimePicker';
 import { seedRecords, type SeedRecords } from '../dev/seedRecords';
 import { grantPro } from './grantPro';
 
+// expo-router's testing library installs Reanimated's own mock, which lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+
 interface RenderAppOptions {
   services?: FakeServices;
   records?: SeedRecords;

@@ -1,3 +1,4 @@
+import { useExpiredMediaRemoval } from '@/hooks/useExpiredMediaRemoval';
 import { usePendingPickRecovery } from '@/hooks/usePendingPickRecovery';
 import { usePurchaseUpdates } from '@/hooks/usePurchase';
 import { useReminderScheduling } from '@/hooks/useReminderScheduling';
@@ -5,6 +6,8 @@ import { useSyncScheduling } from '@/hooks/useSyncScheduling';
 
 /** Runs the work that belongs to no screen. */
 export function BackgroundWork() {
+  useExpiredMediaRemoval('gear');
+  useExpiredMediaRemoval('photos');
   usePendingPickRecovery();
   usePurchaseUpdates();
   useReminderScheduling();

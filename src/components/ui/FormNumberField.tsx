@@ -12,11 +12,11 @@ export function FormNumberField<Values extends FieldValues, Output>(
 ) {
   const { decimalSeparator } = useServices().locale;
 
-  function describeReading(text: string): string | undefined {
-    if (!isAmbiguousDecimal(text)) return undefined;
+  function getHint(text: string): string | undefined {
+    if (!isAmbiguousDecimal(text)) return typeof props.hint === 'function' ? props.hint(text) : props.hint;
     const value = formatDecimalInput(parseDecimal(text, decimalSeparator), decimalSeparator);
     return t('common.field.readAs', { value });
   }
 
-  return <FormTextField keyboardType="decimal-pad" hint={describeReading} {...props} />;
+  return <FormTextField keyboardType="decimal-pad" {...props} hint={getHint} />;
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -108,9 +108,11 @@ interface StackScreenProps extends ScreenProps {
 export function StackScreen({ title, actions, dismissal = 'back', ...frameProps }: StackScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The start of the header mirrors the width of the actions, which centres a title that has room.
+  const [actionsWidth, setActionsWidth] = useState(MIN_TOUCH_SIZE);
   const header = (
     <>
-      <View style={styles.headerSide}>
+      <View style={[styles.headerStart, { flexBasis: actionsWidth }]}>
         <IconButton
           icon={dismissal === 'back' ? 'chevron-back' : 'close'}
           label={t(`common.${dismissal}`)}
@@ -122,7 +124,14 @@ export function StackScreen({ title, actions, dismissal = 'back', ...frameProps 
           {title}
         </AppText>
       )}
-      <View style={[styles.headerSide, styles.actions]}>{actions}</View>
+      <View style={styles.headerEnd}>
+        <View
+          onLayout={({ nativeEvent }) => setActionsWidth(nativeEvent.layout.width)}
+          style={styles.actions}
+        >
+          {actions}
+        </View>
+      </View>
     </>
   );
   return <ScreenFrame header={header} bottomPadding={getBottomMargin(insets.bottom)} {...frameProps} />;
@@ -151,8 +160,9 @@ const useStyles = createThemedStyles((colors) => ({
   },
   largeTitle: { flex: 1 },
   title: { flexShrink: 1 },
-  headerSide: { flexGrow: 1, flexShrink: 0, minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.sm },
-  actions: { justifyContent: 'flex-end' },
+  headerStart: { flexGrow: 1, flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
+  headerEnd: { flexGrow: 1, alignItems: 'flex-end' },
+  actions: { minWidth: MIN_TOUCH_SIZE, flexDirection: 'row', gap: spacing.sm },
   body: { flex: 1 },
   content: { flexGrow: 1, paddingHorizontal: SCREEN_MARGIN, gap: CARD_GAP },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm, backgroundColor: colors.background },

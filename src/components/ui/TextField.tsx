@@ -10,6 +10,8 @@ import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput';
 
 type TextFieldProps = FieldFrameProps &
   Omit<ThemedTextInputProps, 'style'> & {
+    /** Shown before the text, such as `f/`. */
+    prefix?: string;
     /** A unit, shown after the text. */
     suffix?: string;
   };
@@ -19,6 +21,7 @@ export function TextField({
   error,
   hint,
   style,
+  prefix,
   suffix,
   onFocus,
   onBlur,
@@ -29,6 +32,7 @@ export function TextField({
   return (
     <FieldFrame label={label} error={error} hint={hint} style={style}>
       <View style={[boxStyles.box, isFocused && boxStyles.focused, !!error && boxStyles.invalid]}>
+        {!!prefix && <AppText color="textSecondary">{prefix}</AppText>}
         <ThemedTextInput
           aria-label={label}
           style={inputProps.multiline && styles.multiline}

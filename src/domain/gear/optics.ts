@@ -1,6 +1,6 @@
 import type { GearSpecification, SensorFormat } from '@/types/gear';
 
-export const DEFAULT_CROP_FACTORS: Record<Exclude<SensorFormat, 'other'>, number> = {
+const DEFAULT_CROP_FACTORS: Record<Exclude<SensorFormat, 'other'>, number> = {
   FF: 1,
   'APS-C': 1.5,
   M43: 2,
@@ -45,9 +45,6 @@ export function getWidestAperture(lens: GearSpecification, focalMm: number): num
   return maxAperture * (maxApertureTele / maxAperture) ** (zoomPosition / TELE_APERTURE_POSITION);
 }
 
-/** Lens mounts that a body mount accepts without an adapter, besides its own. */
-const ACCEPTED_LENS_MOUNTS: Record<string, string[]> = { canonefs: ['canonef'] };
-
 function normalizeMount(mount: string): string {
   return mount.toLowerCase().replace(/mount|[^a-z0-9]/g, '');
 }
@@ -56,7 +53,5 @@ function normalizeMount(mount: string): string {
 export function isMountCompatible(body: GearSpecification, lens: GearSpecification): boolean {
   if (hasFixedLens(body)) return false;
   if (!body.mount || !lens.mount) return true;
-  const bodyMount = normalizeMount(body.mount);
-  const lensMount = normalizeMount(lens.mount);
-  return bodyMount === lensMount || (ACCEPTED_LENS_MOUNTS[bodyMount]?.includes(lensMount) ?? false);
+  return normalizeMount(body.mount) === normalizeMount(lens.mount);
 }

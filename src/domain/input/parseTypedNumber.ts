@@ -6,7 +6,7 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** Groups of three digits; the Indian system also has groups of two before the last one. */
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}$/;
 /** Multiplier suffixes, such as `1.2k`, are refused because ignoring them would change the value. */
-const MULTIPLIER_PATTERN = /\d[km]$/;
+const MULTIPLIER_PATTERN = /\dk$/i;
 
 function removeSpacing(text: string): string {
   return text
