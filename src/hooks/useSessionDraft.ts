@@ -1,8 +1,10 @@
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 
 import type { SessionValues } from '@/domain/journal/sessionForm';
 import { t } from '@/i18n';
-import { writeSessionDraft, type SessionEditorParams } from '@/store/sessionDraftStore';
+import { getStoredGearChoiceStore } from '@/store/assistantStore';
+import { getLocationSelectionStore } from '@/store/locations/locationSelectionStore';
+import { getSessionDraftStore, writeSessionDraft, type SessionEditorParams } from '@/store/sessionDraftStore';
 
 import { useServices } from './useServices';
 import { useErrorToast } from './useToast';
@@ -45,4 +47,22 @@ export function useSessionDraft(params: SessionEditorParams) {
   }, [params, services]);
 
   return { scheduleWrite, close };
+}
+
+/** Loads the device-local state that the editor's first values come from. */
+export function useEditorStores() {
+  const services = useServices();
+  const [status, setStatus] = useState<'loading' | 'ready' | 'error'>('loading');
+  useEffect(() => {
+    if (status !== 'loading') return;
+    const getters = [getSessionDraftStore, getStoredGearChoiceStore, getLocationSelectionStore];
+    Promise.all(getters.map((getStore) => getStore(services).getState().load())).then(
+      () => setStatus('ready'),
+      (error: unknown) => {
+        services.logError(error);
+        setStatus('error');
+      },
+    );
+  }, [services, status]);
+  return { status, retry: () => setStatus('loading') };
 }

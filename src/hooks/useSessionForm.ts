@@ -23,6 +23,7 @@ import type { Session } from '@/types/session';
 
 import { goBack } from './navigation';
 import { useAsyncAction } from './useAsyncAction';
+import { useDialogs } from './useDialogs';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useForecast } from './useForecast';
 import { useServices } from './useServices';
@@ -88,8 +89,10 @@ function useEditTracking(
 
   useEffect(() => {
     if (!automaticLocation || !form.getValues('isPlaceAutomatic')) return;
+    const { placeLabel } = form.getValues();
+    const hasTypedLabel = placeLabel !== uneditedValuesRef.current.placeLabel;
     uneditedValuesRef.current = applyLocation(uneditedValuesRef.current, automaticLocation);
-    setFormLocation(form, automaticLocation);
+    setFormLocation(form, hasTypedLabel ? { ...automaticLocation, label: placeLabel } : automaticLocation);
   }, [automaticLocation, form]);
 
   return hasEdits;
@@ -98,6 +101,7 @@ function useEditTracking(
 export function useSessionForm(options: SessionFormOptions) {
   const { params, session, initialValues, draftValues } = options;
   const services = useServices();
+  const dialogs = useDialogs();
   const showToast = useToast();
   const [defaultValues] = useState({ ...initialValues, ...draftValues });
   const [schema] = useState(() =>
@@ -119,12 +123,24 @@ export function useSessionForm(options: SessionFormOptions) {
     else router.replace({ pathname: '/sessions/[id]', params: { id } });
   });
 
+  /** Asks first, and resolves to whether the user agreed. */
+  async function discardDraft(): Promise<boolean> {
+    const isConfirmed = await dialogs.confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await draft.close();
+    return isConfirmed;
+  }
+
   const reportInvalidFields = () => showToast({ tone: 'error', message: t('journal.editor.invalid') });
   return {
     form,
     forecast,
     isSaving,
     save: form.handleSubmit(saveValues, reportInvalidFields),
-    removeDraft: draft.close,
+    discardDraft,
   };
 }

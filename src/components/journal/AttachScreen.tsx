@@ -56,7 +56,7 @@ export function AttachScreen({ params }: { params: SessionEditorParams }) {
   const inventory = useCollection('gear').items;
   const today = useToday();
   const [query, setQuery] = useState('');
-  const date = useMemo(() => findPhotoDate(photos), [photos]) ?? today;
+  const date = useMemo(() => findPhotoDate(photos) ?? today, [photos, today]);
   const items = useMemo(
     () => groupByRelevance(filterSessions(entries, { query }, inventory), date),
     [date, entries, inventory, query],

@@ -30,7 +30,7 @@ export const sessionValuesSchema = sessionSchema
     time: z.string().regex(/^\d\d:\d\d$/),
     /** True while `date` and `time` stand for the moment at which the editor opened. */
     isTimeAutomatic: z.boolean(),
-    /** True until the user edits the place, so that a late position fix can still fill it in. */
+    /** True until the user edits the position, so that a late position fix can still fill it in. */
     isPlaceAutomatic: z.boolean(),
     placeLabel: z.string(),
     coordinates: z.object({ lat: latitudeSchema, lon: longitudeSchema }).nullable(),

@@ -15,13 +15,14 @@ export const statistics = {
   },
   topLens: {
     label: 'Most-used lens',
-    inSessions: 'in %{usedCount} of %{total}',
+    detail: 'in %{usedCount} of %{total}',
     hint: 'Add a lens to a session to see it',
   },
   months: {
     label: 'Sessions per month',
     showList: 'Show months as a list',
     showChart: 'Show months as a chart',
+    showEarlier: 'Show earlier years',
     hint: 'Log a session to start this chart.',
   },
   iso: {
@@ -45,6 +46,7 @@ export const statistics = {
   },
   lensKeepers: {
     label: 'Keeper rate per lens',
+    value: '%{rate} of %{ratedCount}',
     hint: 'Rate photos taken with your lenses to see which one delivers.',
   },
   showAllLenses: 'Show all %{count} lenses',

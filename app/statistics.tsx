@@ -1,0 +1,5 @@
+import { StatisticsScreen } from '@/components/statistics/StatisticsScreen';
+
+export default function StatisticsRoute() {
+  return <StatisticsScreen />;
+}

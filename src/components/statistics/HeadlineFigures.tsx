@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { CARD_GAP } from '@/constants/layout';
+import { formatGearShortName } from '@/domain/gear/gearNames';
+import { getKeeperRate, type LensUsage, type Statistics } from '@/domain/journal/computeStatistics';
+import { useOpenLensUsage } from '@/hooks/useStatistics';
+import { t } from '@/i18n';
+import { spacing } from '@/theme/metrics';
+
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { formatPercentage } from './formatPercentage';
+
+/** A longer figure does not fit half of a narrow screen at full size. */
+const MAX_LARGE_FIGURE_LENGTH = 5;
+
+interface FigureCardProps {
+  label: string;
+  figure: string | undefined;
+  detail: string;
+  onPress?(): void;
+}
+
+function FigureCard({ label, figure = t('common.missingValue'), detail, onPress }: FigureCardProps) {
+  return (
+    <View style={styles.column}>
+      <Card
+        label={label}
+        onPress={onPress}
+        accessibilityLabel={`${label}: ${figure}, ${detail}`}
+        style={styles.card}
+      >
+        <AppText
+          variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'heading' : 'figure'}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
+          {figure}
+        </AppText>
+        <AppText variant="secondary">{detail}</AppText>
+      </Card>
+    </View>
+  );
+}
+
+function describeLensUsage({ sessionCount, photoCount }: LensUsage, statistics: Statistics): string {
+  const params =
+    sessionCount > 0
+      ? { usedCount: sessionCount, total: t('journal.sessionCount', { count: statistics.sessionCount }) }
+      : { usedCount: photoCount, total: t('journal.photoCount', { count: statistics.photoCount }) };
+  return t('statistics.topLens.detail', params);
+}
+
+export function HeadlineFigures({ statistics }: { statistics: Statistics }) {
+  const openLensUsage = useOpenLensUsage(statistics.dateRange);
+  const { keeperCount, ratedCount, lenses } = statistics;
+  const keeperRate = getKeeperRate(statistics);
+  const [topUsage] = lenses;
+  return (
+    <View style={styles.row}>
+      <FigureCard
+        label={t('statistics.keeperRate.label')}
+        figure={keeperRate === null ? undefined : formatPercentage(keeperRate)}
+        detail={t(`statistics.keeperRate.${keeperRate === null ? 'hint' : 'detail'}`, {
+          keeperCount,
+          ratedCount,
+        })}
+      />
+      <FigureCard
+        label={t('statistics.topLens.label')}
+        figure={topUsage && formatGearShortName(topUsage.lens)}
+        detail={topUsage ? describeLensUsage(topUsage, statistics) : t('statistics.topLens.hint')}
+        onPress={topUsage && (() => openLensUsage(topUsage))}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: CARD_GAP },
+  column: { flex: 1 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxs },
+});
