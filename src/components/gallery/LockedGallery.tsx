@@ -108,7 +108,7 @@ const styles = StyleSheet.create({
   container: { gap: spacing.sm },
   preview: { gap: spacing.xs },
   previewRow: { flexDirection: 'row', gap: spacing.xs },
-  tile: { flex: 1, aspectRatio: 1, overflow: 'hidden', borderRadius: radius.sm },
+  tile: { flex: 1, aspectRatio: 5 / 4, overflow: 'hidden', borderRadius: radius.sm },
   hill: { position: 'absolute', top: '68%', width: '180%', aspectRatio: 1, borderRadius: radius.pill },
   texts: { gap: spacing.sm, marginVertical: spacing.md },
 });

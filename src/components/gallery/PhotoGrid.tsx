@@ -1,17 +1,15 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { createGalleryItems, type GalleryItem, UNDATED_MONTH } from '@/domain/photos/galleryItems';
 import { formatMonthYear } from '@/domain/time/formatDate';
 import { t } from '@/i18n';
-import { spacing } from '@/theme/metrics';
 import type { Photo } from '@/types/photo';
 
+import { ListHeading } from '../journal/ListHeading';
 import { openPhoto } from '../photos/photoRoutes';
 import { useListProps } from '../ui/Screen';
-import { SectionLabel } from '../ui/SectionLabel';
 import { CELL_PADDING, GalleryCell } from './GalleryCell';
 
 const COLUMN_COUNT = 3;
@@ -41,9 +39,7 @@ export function PhotoGrid({ photos, selectedIds, onToggle }: PhotoGridProps) {
   const renderItem = useCallback(
     ({ item }: ListRenderItemInfo<GalleryItem>) =>
       typeof item === 'string' ? (
-        <View style={styles.month}>
-          <SectionLabel>{item === UNDATED_MONTH ? t('gallery.undated') : formatMonthYear(item)}</SectionLabel>
-        </View>
+        <ListHeading>{item === UNDATED_MONTH ? t('gallery.undated') : formatMonthYear(item)}</ListHeading>
       ) : (
         <GalleryCell
           photo={item}
@@ -72,5 +68,3 @@ export function PhotoGrid({ photos, selectedIds, onToggle }: PhotoGridProps) {
     />
   );
 }
-
-const styles = StyleSheet.create({ month: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });

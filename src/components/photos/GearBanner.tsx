@@ -1,6 +1,3 @@
-import { StyleSheet } from 'react-native';
-
-import { CARD_GAP } from '@/constants/layout';
 import { createGearDraft } from '@/domain/catalog/createGearDraft';
 import { formatGearName } from '@/domain/gear/gearNames';
 import type { GearSuggestion } from '@/domain/photos/photoGear';
@@ -11,8 +8,9 @@ import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import type { Choice } from '@/store/dialogStore';
 
+import { GEAR_KIND_ICONS } from '../gear/gearKindIcons';
 import { Banner } from '../ui/Banner';
-import { Button } from '../ui/Button';
+import { NewGearCard } from './NewGearCard';
 
 const MAX_CANDIDATE_COUNT = 30;
 
@@ -22,21 +20,20 @@ interface GearBannerProps {
   onLinked?(gearId: string): void;
 }
 
-function getTitle(additions: readonly GearAddition[]): string {
-  const kinds = additions.map(({ gear }) => gear.kind).join();
-  if (kinds === 'body') return t('photo.gear.newBody');
-  if (kinds === 'lens') return t('photo.gear.newLens');
-  return kinds === 'body,lens'
-    ? t('photo.gear.newBodyAndLens')
-    : t('photo.gear.newItems', { count: additions.length });
+function describeOption({ gear, suggestion }: GearAddition): string | undefined {
+  if ('id' in gear) return t('photo.gear.owned');
+  return gear === suggestion.draft && suggestion.candidates.length > 0
+    ? t('photo.gear.namedInPhoto')
+    : gear.mount;
 }
 
 function toChoice(addition: GearAddition): Choice<GearAddition> {
   const { gear } = addition;
   return {
     value: addition,
+    icon: GEAR_KIND_ICONS[gear.kind],
     label: formatGearName(gear),
-    description: 'id' in gear ? t('photo.gear.owned') : gear.mount,
+    description: describeOption(addition),
   };
 }
 
@@ -70,29 +67,19 @@ export function GearBanner({ suggestions, onLinked }: GearBannerProps) {
     if (addition) await addGear([addition]);
   }
 
-  const chooseLabel = t(additions.length > 1 ? 'photo.gear.chooseItem' : 'photo.gear.chooseLens');
+  const chooseNamedGear = () =>
+    chooseGear(
+      t('photo.gear.chooseItem'),
+      suggestions.filter(({ draft }) => draft !== null),
+    );
   return (
     <>
       {additions.length > 0 && (
-        <Banner
-          tone="accent"
-          title={getTitle(additions)}
-          message={additions.map(({ gear }) => formatGearName(gear)).join('\n')}
-          action={{ label: t('photo.gear.add'), isLoading: isAdding, onPress: () => addGear(additions) }}
-        />
-      )}
-      {(additions.length > 1 || hasAlternatives) && (
-        <Button
-          variant="plain"
-          size="small"
-          label={chooseLabel}
-          style={styles.link}
-          onPress={() =>
-            chooseGear(
-              chooseLabel,
-              additions.map(({ suggestion }) => suggestion),
-            )
-          }
+        <NewGearCard
+          drafts={additions.map(({ gear }) => gear)}
+          isAdding={isAdding}
+          onAdd={() => addGear(additions)}
+          onChoose={additions.length > 1 || hasAlternatives ? chooseNamedGear : undefined}
         />
       )}
       {unnamedLens && (
@@ -102,7 +89,6 @@ export function GearBanner({ suggestions, onLinked }: GearBannerProps) {
           message={t('photo.gear.unnamedLensMessage')}
           action={{
             label: t('photo.gear.unnamedLensAction'),
-            variant: 'secondary',
             onPress: () => chooseGear(t('photo.gear.unnamedLensTitle'), [unnamedLens]),
           }}
         />
@@ -110,5 +96,3 @@ export function GearBanner({ suggestions, onLinked }: GearBannerProps) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ link: { marginVertical: -CARD_GAP } });

@@ -1,3 +1,5 @@
+import { useKeepAwake } from 'expo-keep-awake';
+
 import { t } from '@/i18n';
 import type { PickedImage } from '@/services/ImageSource';
 
@@ -15,6 +17,8 @@ interface ImportProgressProps {
 }
 
 export function ImportProgress({ images, completedCount, isCancelling, onCancel }: ImportProgressProps) {
+  // A locked phone suspends the import.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   const currentIndex = Math.min(completedCount, images.length - 1);
   return (
     <StackScreen

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '@/hooks/navigation';
+import { useGalleryFilter } from '@/hooks/useGalleryPhotos';
 import { usePhotoGear } from '@/hooks/usePhotoGear';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
@@ -29,11 +30,8 @@ interface ImportSummaryProps {
   onRetry(): void;
 }
 
-function openGallery(): void {
-  router.dismissTo({ pathname: '/journal', params: { section: 'gallery' } });
-}
-
 export function ImportSummary({ outcomes, session, onRetry }: ImportSummaryProps) {
+  const [, setGalleryFilter] = useGalleryFilter();
   const { byId } = useCollection('photos');
   const photoIds = new Set(outcomes.flatMap((outcome) => ('photoId' in outcome ? [outcome.photoId] : [])));
   const photos = [...photoIds].flatMap((photoId) => byId.get(photoId) ?? []);
@@ -51,6 +49,12 @@ export function ImportSummary({ outcomes, session, onRetry }: ImportSummaryProps
     cancelledCount > 0 && t('photo.batch.cancelled', { count: cancelledCount }),
     session && photos.length > 0 && `${t('photo.session.added', { title: session.title })}.`,
   ].filter(Boolean);
+
+  function openGallery() {
+    // A filter left from earlier could hide the new photos.
+    setGalleryFilter({});
+    router.dismissTo({ pathname: '/journal', params: { section: 'gallery' } });
+  }
 
   const footer = (
     <>
@@ -93,7 +97,7 @@ export function ImportSummary({ outcomes, session, onRetry }: ImportSummaryProps
           <ListRow
             icon="book-outline"
             title={t('photo.session.attach')}
-            subtitle={t('photo.batch.attachDescription')}
+            subtitle={t('photo.session.attachDescription')}
             onPress={() => openAttachToSession(photos.map(({ id }) => id))}
           />
         </ListGroup>

@@ -51,6 +51,7 @@ export function PhotoDetail({ photo, listParams }: { photo: Photo; listParams: P
     <View style={styles.ratingBar}>
       {count > 1 && (
         <IconButton
+          variant="plain"
           icon="chevron-back"
           label={t('photo.detail.previous')}
           disabled={!previousId}
@@ -60,6 +61,7 @@ export function PhotoDetail({ photo, listParams }: { photo: Photo; listParams: P
       <StarRatingInput label={t('photo.detail.rating')} rating={photo.rating} onChange={setRating} />
       {count > 1 && (
         <IconButton
+          variant="plain"
           icon="chevron-forward"
           label={t('photo.detail.next')}
           disabled={!nextId}

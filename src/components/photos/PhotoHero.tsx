@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { useMediaUri } from '@/hooks/useMediaUri';
 import { t } from '@/i18n';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
@@ -9,7 +10,7 @@ import type { Photo } from '@/types/photo';
 
 import { Icon } from '../ui/Icon';
 import { ImageViewer } from '../ui/ImageViewer';
-import { MediaImage } from '../ui/MediaImage';
+import { ImageFrame, MediaImage } from '../ui/MediaImage';
 import { Touchable } from '../ui/Touchable';
 import { LightBadge } from './LightBadge';
 
@@ -34,7 +35,8 @@ export function PhotoHero({ photo, onSwipe }: PhotoHeroProps) {
     Math.max(MIN_ASPECT_RATIO, photo.aspectRatio ?? DEFAULT_ASPECT_RATIO),
   );
   // A stored file has no thumbnail exactly when the phone cannot draw it.
-  const viewableKey = photo.thumbnailKey === null ? null : photo.uri;
+  const originalKey = photo.thumbnailKey === null ? null : photo.uri;
+  const originalUri = useMediaUri(originalKey);
 
   const swipe = Gesture.Pan()
     .runOnJS(true)
@@ -54,15 +56,11 @@ export function PhotoHero({ photo, onSwipe }: PhotoHeroProps) {
             style={[styles.frame, { aspectRatio }]}
           >
             {/* The thumbnail shows at once, and the original covers it when decoded. */}
-            {viewableKey !== null && (
-              <MediaImage
-                mediaKey={viewableKey}
-                explainsPlaceholder
-                style={[StyleSheet.absoluteFill, styles.original]}
-              />
+            {!!originalUri && (
+              <ImageFrame uri={originalUri} style={[StyleSheet.absoluteFill, styles.original]} />
             )}
             <LightBadge ev100={photo.ev100} />
-            {viewableKey !== null && (
+            {!!originalUri && (
               <Touchable
                 aria-label={t('photo.detail.zoom')}
                 onPress={() => setIsViewerOpen(true)}
@@ -76,8 +74,8 @@ export function PhotoHero({ photo, onSwipe }: PhotoHeroProps) {
           </MediaImage>
         </View>
       </GestureDetector>
-      {isViewerOpen && viewableKey !== null && (
-        <ImageViewer mediaKeys={[viewableKey]} onClose={() => setIsViewerOpen(false)} />
+      {isViewerOpen && originalKey !== null && (
+        <ImageViewer mediaKeys={[originalKey]} onClose={() => setIsViewerOpen(false)} />
       )}
     </>
   );

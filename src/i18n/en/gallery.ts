@@ -4,15 +4,15 @@ export const gallery = {
   photoCount: { one: '1 photo', other: '%{count} photos' },
   cellLabel: 'Photo, %{description}',
   empty: {
-    title: 'Your best frames, with their settings',
-    message: 'Import a shoot to rate it and to see which gear and settings gave you the keepers.',
+    title: 'Find your keepers',
+    message: 'Import a shoot, rate it, and see which gear and settings gave you the best frames.',
   },
   locked: {
     title: 'Learn from every shoot',
     message:
       'The Pro gallery imports whole shoots, keeps each photo’s settings and gear, and filters by rating or lens.',
     unlock: 'Unlock the gallery',
-    readPhoto: 'Read one photo for free',
+    readPhoto: 'Read a photo’s settings for free',
     unattached: {
       one: '1 photo you added is in no session and still uses storage.',
       other: '%{count} photos you added are in no session and still use storage.',

@@ -11,7 +11,7 @@ export const photo = {
     library: 'Choose from library',
     files: 'Browse files',
     filesDescription: 'Card readers, drives and RAW files',
-    formats: 'JPEG, HEIC, and RAW files from any major camera maker.',
+    formats: 'JPEG, HEIC and RAW, from phones and cameras.',
     multiple: 'Select several to import a whole shoot.',
     multipleLocked: 'Import many at once with Pro',
     another: 'Choose another photo',
@@ -20,7 +20,7 @@ export const photo = {
   unreadable: {
     empty: 'The file is empty. If it is in a cloud drive, download it first.',
     truncated: 'The file is incomplete or damaged. Copy it from the card or drive again.',
-    unsupported: 'It isn’t a photo that Fieldstop can read. Choose a JPEG, HEIC, PNG, TIFF or RAW file.',
+    unsupported: 'It isn’t a photo that Fieldstop can read. Choose a JPEG, HEIC or RAW file.',
     inaccessible: 'The file couldn’t be opened. Check that its card or drive is still connected.',
   },
   unnamedFile: 'Unnamed file',
@@ -68,6 +68,7 @@ export const photo = {
     unnamedLensTitle: 'Which lens was this?',
     unnamedLensMessage: 'The photo doesn’t name it.',
     unnamedLensAction: 'Choose lens',
+    namedInPhoto: 'As the photo names it',
     owned: 'In your gear',
     linked: 'Gear',
     link: 'Link gear',
@@ -80,7 +81,7 @@ export const photo = {
     label: 'Sessions',
     add: 'Add to session',
     attach: 'Add to a session',
-    attachDescription: 'Pick one, or start a new one from this photo',
+    attachDescription: 'An existing one, or a new one',
     added: 'Added to “%{title}”',
   },
   missingImage: {
@@ -98,7 +99,7 @@ export const photo = {
     imported: { one: '1 photo imported', other: '%{count} photos imported' },
     noneImported: 'No new photos',
     duplicates: { one: '1 was already in your gallery.', other: '%{count} were already in your gallery.' },
-    cancelled: { one: '1 left when you stopped.', other: '%{count} left when you stopped.' },
+    cancelled: { one: 'You stopped with 1 to go.', other: 'You stopped with %{count} to go.' },
     failed: { one: '1 file wasn’t imported', other: '%{count} files weren’t imported' },
     failure: {
       empty: 'The file is empty',
@@ -109,7 +110,6 @@ export const photo = {
       notStored: 'Couldn’t be saved. Your phone may be out of storage',
     },
     retry: { one: 'Import the remaining photo', other: 'Import the remaining %{count}' },
-    attachDescription: 'Pick one, or start a new one from these photos',
     viewGallery: 'View gallery',
   },
   detail: {
