@@ -41,7 +41,7 @@ export function SceneLightNotice({ analysis, scene }: { analysis: SceneAnalysis;
       <Banner
         icon="flash"
         title={t('photo.light.flashTitle')}
-        message={t('photo.light.flashMessage')}
+        message={t('scene.light.flash')}
         action={{ ...action, variant: 'tinted' }}
       />
       {chosenLight && lightPicker}

@@ -1,8 +1,7 @@
 import { formatEv } from '@/domain/exposure/formatExposure';
-import type { SceneAnalysis } from '@/domain/scene/analyzeScene';
 import { composeNarrative } from '@/domain/scene/composeNarrative';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useSceneAdvice, type SceneAdvice } from '@/hooks/useSceneAdvice';
+import { useSceneAdvice } from '@/hooks/useSceneAdvice';
 import type { SceneSession, SceneSource } from '@/hooks/useSceneAnalysis';
 import { t, translateMessage } from '@/i18n';
 import type { SceneState } from '@/store/scene/analyzeScenePhoto';
@@ -16,21 +15,12 @@ import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen } from '../ui/Screen';
 import { HistogramCard } from './HistogramCard';
-import { createLabelChoices, LABEL_ICONS } from './labelChoices';
+import { createLabelChoices } from './labelChoices';
 import { SceneImageFrame } from './SceneImageFrame';
 import { SceneLightNotice } from './SceneLightNotice';
 import { SceneSettingsCard } from './SceneSettingsCard';
+import { SubjectButton } from './SubjectButton';
 import { SubjectPrompt } from './SubjectPrompt';
-
-/** The confidence is shown only for a detected subject, never for one that the user chose. */
-function describeSubject(
-  { candidates: [topCandidate] }: SceneAnalysis,
-  { label, chosenLabel }: SceneAdvice,
-): string {
-  const name = t(`scene.label.${label}`);
-  if (chosenLabel || !topCandidate) return name;
-  return t('scene.subject.detected', { label: name, percent: Math.floor(100 * topCandidate.confidence) });
-}
 
 function NewSceneButton({ session: { isCameraRefused, busySource, pick } }: { session: SceneSession }) {
   const dialogs = useDialogs();
@@ -65,7 +55,6 @@ export function SceneResult({ session, result: { image, preview, analysis } }: S
   const dialogs = useDialogs();
   const scene = useSceneAdvice(analysis);
   const { advice, label, decidedLabel } = scene;
-  const subject = describeSubject(analysis, scene);
 
   async function chooseSubject() {
     const choice = await dialogs.choose({
@@ -84,11 +73,9 @@ export function SceneResult({ session, result: { image, preview, analysis } }: S
       footer={<Button label={t('scene.settings.openAssistant')} onPress={scene.openInAssistant} />}
     >
       <SceneImageFrame preview={preview}>
-        <Button
-          size="small"
-          icon={decidedLabel ? LABEL_ICONS[decidedLabel] : 'help-circle-outline'}
-          label={decidedLabel ? subject : t('scene.subject.choose')}
-          accessibilityLabel={decidedLabel ? t('scene.subject.change', { subject }) : undefined}
+        <SubjectButton
+          label={decidedLabel}
+          confidence={scene.chosenLabel ? undefined : analysis.candidates[0]?.confidence}
           onPress={chooseSubject}
         />
         {analysis.ev100 !== null && (

@@ -14,16 +14,14 @@ import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { ExposureFigures } from '../ui/ExposureFigures';
 
-/** Non-breaking spaces keep each setting on one line. */
 function describeOtherSettings({ settings, focalMm }: Advice): string {
-  const descriptions = [
-    t('scene.settings.focalLength', { focalMm }),
-    t('scene.settings.metering', { mode: t(`exposure.metering.${settings.metering}`) }),
-    t('scene.settings.afMode', { mode: t(`exposure.afMode.${settings.afMode}`) }),
-    formatWhiteBalance(settings.whiteBalanceK),
-    formatCompensation(settings.expComp),
-  ];
-  return descriptions.map((description) => description.replaceAll(' ', '\u00a0')).join('\u00a0· ');
+  return t('scene.settings.details', {
+    metering: t(`exposure.metering.${settings.metering}`),
+    afMode: t(`exposure.afMode.${settings.afMode}`),
+    focalMm,
+    whiteBalance: formatWhiteBalance(settings.whiteBalanceK),
+    compensation: formatCompensation(settings.expComp),
+  });
 }
 
 /** `note` says what the settings assume. */

@@ -10,10 +10,10 @@ const MIN_LOW_KEY_BLACK_FRACTION = 0.3;
 function getLightLevel({ ev100, metadata }: SceneAnalysis) {
   if (metadata.flash) return 'flash';
   if (ev100 === null) return 'unmeasured';
-  if (ev100 >= 13) return 'bright';
-  if (ev100 >= 9) return 'moderate';
-  if (ev100 >= 4) return 'low';
-  return ev100 >= -1 ? 'veryLow' : 'dark';
+  if (ev100 >= 12.5) return 'bright';
+  if (ev100 >= 8.5) return 'moderate';
+  if (ev100 >= 3.5) return 'low';
+  return ev100 >= -1.5 ? 'veryLow' : 'dark';
 }
 
 /** The one finding that matters most for the exposure. */

@@ -24,7 +24,7 @@ function waitForNextFrame(): Promise<void> {
   return new Promise((resolve) => requestAnimationFrame(() => resolve()));
 }
 
-/** Passes each stage and then the outcome to `onState`, until `signal` is aborted. Stores nothing. */
+/** Passes each stage and then the outcome to `onState`. Aborting `signal` stops that and removes the preview file. */
 export async function analyzeScenePhoto(
   services: Services,
   image: PickedImage,
@@ -41,6 +41,11 @@ export async function analyzeScenePhoto(
 
   try {
     const preview = await services.imageResizer.resizeToJpeg(image.uri, PREVIEW_OPTIONS);
+    const removePreview = () =>
+      void services.documents.removeTemporaryFile(preview.uri).catch(services.logError);
+    if (signal.aborted) return removePreview();
+    signal.addEventListener('abort', removePreview);
+
     const analysis = await analyzeScene(services.sceneModels, preview.uri, result.photo.draft, {
       signal,
       onStage(stage) {

@@ -172,7 +172,7 @@ describe('the result', () => {
   it('lets a chosen light replace the EV of a flash photo', async () => {
     setPickedFile(createJpegFile({ flash: true }));
     await analyzePhoto();
-    await press('Choose the light');
+    await press('Choose light');
     await press('Indoor');
     expect(getFigures()).not.toContain('ISO 100');
   });
@@ -209,6 +209,13 @@ describe('the result', () => {
     await press('Choose from library');
     await advanceTimers();
     expect(screen.getByText(/^Landscape · /)).toBeOnTheScreen();
+  });
+
+  it('removes the resized copy when the screen closes', async () => {
+    const removeTemporaryFile = jest.spyOn(services.documents, 'removeTemporaryFile');
+    await analyzePhoto();
+    await press('Close');
+    expect(removeTemporaryFile).toHaveBeenCalledTimes(1);
   });
 
   it('opens the assistant with the same settings', async () => {
