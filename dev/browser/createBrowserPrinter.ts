@@ -1,6 +1,15 @@
-import type { Printer } from '@/services/Printer';
+import type { PaperSize } from '@/domain/backup/insurance/paperSizes';
+
+import { FakePrinter } from '../fakes/FakePrinter';
 
 /** A page cannot create a PDF file, so the result is the HTML, which the browser can print. */
-export function createBrowserPrinter(): Printer {
-  return { printToPdf: async (html) => URL.createObjectURL(new Blob([html], { type: 'text/html' })) };
+class BrowserPrinter extends FakePrinter {
+  override async printToPdf(html: string, paperSize: PaperSize) {
+    await super.printToPdf(html, paperSize);
+    return URL.createObjectURL(new Blob([html], { type: 'text/html' }));
+  }
+}
+
+export function createBrowserPrinter(): FakePrinter {
+  return new BrowserPrinter();
 }

@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { Footnote } from '../ui/Footnote';
 import { IconBadge } from '../ui/IconBadge';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -76,9 +77,7 @@ export function ExportScreen() {
         <FormatRow format="csv" onPress={() => startExport('csv', exportGearCsv)} />
         <FormatRow format="json" onPress={() => startExport('json', exportJson)} />
       </ListGroup>
-      <AppText variant="secondary" style={styles.footnote}>
-        {t('dataTransfer.export.footnote')}
-      </AppText>
+      <Footnote>{t('dataTransfer.export.footnote')}</Footnote>
     </StackScreen>
   );
 }
@@ -86,5 +85,4 @@ export function ExportScreen() {
 const styles = StyleSheet.create({
   backupCard: { alignItems: 'center', paddingTop: spacing.xl },
   backupButton: { alignSelf: 'stretch', marginTop: spacing.sm },
-  footnote: { marginHorizontal: spacing.xs },
 });

@@ -27,13 +27,14 @@ function ReadyFile({ file, missingImageCount, unreadableCount }: ExportResult) {
   const heading = t(`dataTransfer.export.ready.${file.format}`);
   return (
     <EmptyState icon="checkmark" title={heading} message={t('dataTransfer.export.readyMessage')}>
-      <ProgressBar fraction={1} label={heading} />
       <ListGroup>
         <ListRow
           icon={FORMAT_ICONS[file.format]}
           title={file.name}
           subtitle={formatByteCount(file.byteLength)}
-        />
+        >
+          <ProgressBar fraction={1} label={heading} />
+        </ListRow>
       </ListGroup>
       {missingImageCount > 0 && (
         <Banner

@@ -11,7 +11,6 @@ import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { FormTextField } from '../ui/TextField';
-import { MissingSerialBanner } from './MissingSerialBanner';
 
 const PAPER_CHOICES = (['a4', 'letter'] as const).map((value) => ({
   value,
@@ -47,7 +46,6 @@ export function InsuranceFields({ form }: { form: InsuranceForm }) {
           onChange={paperSizeField.onChange}
         />
       </FieldFrame>
-      <MissingSerialBanner items={selectedItems} />
       <View style={styles.selectionHeader}>
         <AppText variant="label" role="heading" style={styles.selectionCount}>
           {t('dataTransfer.insurance.selection', { selected: selectedItems.length, total: items.length })}

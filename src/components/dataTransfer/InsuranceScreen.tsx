@@ -17,6 +17,7 @@ import { ExportStatusScreen } from './ExportStatusScreen';
 import { FORMAT_ICONS } from './formatIcons';
 import { InsuranceFields } from './InsuranceFields';
 import { InsuranceItemRow } from './InsuranceItemRow';
+import { MissingSerialBanner } from './MissingSerialBanner';
 
 const COLLECTIONS = ['gear'] as const;
 
@@ -70,16 +71,20 @@ export function InsuranceScreen() {
   }
 
   const count = selectedItems.length;
+  // The banner is in the footer so that the rows do not move when the selection makes it appear.
   const footer = (
-    <Button
-      label={
-        count > 0
-          ? t('dataTransfer.insurance.create', { count })
-          : t('dataTransfer.insurance.nothingSelected')
-      }
-      disabled={count === 0}
-      onPress={() => submitForm(() => listRef.current?.scrollToTop({ animated: true }))}
-    />
+    <>
+      <MissingSerialBanner items={selectedItems} />
+      <Button
+        label={
+          count > 0
+            ? t('dataTransfer.insurance.create', { count })
+            : t('dataTransfer.insurance.nothingSelected')
+        }
+        disabled={count === 0}
+        onPress={() => submitForm(() => listRef.current?.scrollToTop({ animated: true }))}
+      />
+    </>
   );
   return (
     <StackScreen title={title} isScrollable={false} footer={footer}>

@@ -27,8 +27,8 @@ export function MissingSerialBanner({ items }: { items: readonly GearItem[] }) {
     <Banner
       tone="warning"
       title={t('dataTransfer.insurance.missingSerials', { count: incompleteItems.length })}
-      message={t('dataTransfer.insurance.missingSerialsHint')}
       action={{
+        variant: 'plain',
         label: t('common.add'),
         accessibilityLabel: t('dataTransfer.insurance.addSerial'),
         onPress: openEditor,

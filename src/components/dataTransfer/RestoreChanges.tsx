@@ -1,13 +1,10 @@
-import { StyleSheet } from 'react-native';
-
 import { t } from '@/i18n';
 import type { RestoreSummary } from '@/store/dataTransfer/restoreBackup';
 import type { IconName } from '@/theme/icons';
-import { spacing } from '@/theme/metrics';
 import type { CollectionName } from '@/types/collections';
 
-import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
+import { Footnote } from '../ui/Footnote';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -33,7 +30,7 @@ function formatChangeCounts(addedCount: number, updatedCount: number): string {
     updatedCount > 0 && t('dataTransfer.restore.updated', { count: updatedCount }),
   ]
     .filter(Boolean)
-    .join(', ');
+    .join('\n');
 }
 
 export function RestoreChanges({ heading, summary }: { heading: string; summary: RestoreSummary }) {
@@ -70,14 +67,10 @@ export function RestoreChanges({ heading, summary }: { heading: string; summary:
             )}
           </ListGroup>
           {unchangedCount > 0 && (
-            <AppText variant="secondary" style={styles.footnote}>
-              {t('dataTransfer.restore.unchanged', { count: unchangedCount })}
-            </AppText>
+            <Footnote>{t('dataTransfer.restore.unchanged', { count: unchangedCount })}</Footnote>
           )}
         </>
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({ footnote: { marginHorizontal: spacing.xs } });

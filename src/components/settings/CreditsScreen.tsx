@@ -1,11 +1,10 @@
 import { Fragment } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Linking } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { t } from '@/i18n';
-import { spacing } from '@/theme/metrics';
 
-import { AppText } from '../ui/AppText';
+import { Footnote } from '../ui/Footnote';
 import { Icon } from '../ui/Icon';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
@@ -19,7 +18,7 @@ function CreditRow({ name, use, licence, url }: Credit) {
     <ListRow
       role="link"
       title={name}
-      subtitle={[t(`settings.credits.use.${use}`), licence].filter(Boolean).join(' · ')}
+      subtitle={[t(`settings.credits.use.${use}`), licence].filter(Boolean).join('\n')}
       trailing={<Icon name="open-outline" size={18} color="textSecondary" />}
       onPress={openLink}
     />
@@ -39,11 +38,7 @@ export function CreditsScreen() {
           </ListGroup>
         </Fragment>
       ))}
-      <AppText variant="secondary" style={styles.footnote}>
-        {t('settings.credits.otherLibraries', { names: OTHER_MIT_LIBRARIES.join(', ') })}
-      </AppText>
+      <Footnote>{t('settings.credits.otherLibraries', { names: OTHER_MIT_LIBRARIES.join(', ') })}</Footnote>
     </StackScreen>
   );
 }
-
-const styles = StyleSheet.create({ footnote: { marginHorizontal: spacing.xs } });

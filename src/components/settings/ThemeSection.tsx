@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { THEME_PREFERENCES } from '@/types/preferences';
 
 import { AppText } from '../ui/AppText';
+import { Footnote } from '../ui/Footnote';
 import { Icon } from '../ui/Icon';
 import { SectionLabel } from '../ui/SectionLabel';
 import { Touchable } from '../ui/Touchable';
@@ -40,15 +41,14 @@ export function ThemeSection() {
               color={theme === selectedTheme ? 'accentText' : 'text'}
               numberOfLines={1}
               adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.2}
             >
               {t(`settings.theme.${theme}`)}
             </AppText>
           </Touchable>
         ))}
       </View>
-      <AppText variant="secondary" style={styles.footnote}>
-        {t('settings.theme.hint')}
-      </AppText>
+      <Footnote>{t('settings.theme.hint')}</Footnote>
     </>
   );
 }
@@ -66,5 +66,4 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   selectedTile: { borderColor: colors.accent, backgroundColor: colors.accentSurface },
-  footnote: { marginHorizontal: spacing.xs },
 }));

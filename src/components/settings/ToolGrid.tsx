@@ -25,7 +25,7 @@ export function ToolGrid() {
         <Card key={name} onPress={() => router.navigate(path)} style={styles.tile}>
           <View style={styles.symbols}>
             <IconBadge icon={icon} />
-            {requiresPro && !isPro && <Badge variant="secondary" icon="lock-closed" label={t('pro.badge')} />}
+            {requiresPro && !isPro && <Badge icon="lock-closed" label={t('pro.badge')} />}
           </View>
           <AppText variant="bodyStrong">{t(`settings.more.${name}`)}</AppText>
         </Card>

@@ -37,12 +37,19 @@ const LINE_END = '\r\n';
  */
 const UNSAFE_TEXT_PATTERN = /^(\s*[=+\-@]|[\t\r]|(0\d+|\d{12,}|\d+E\d+)$)/i;
 
-function formatCell(item: GearItem, column: (typeof COLUMNS)[number], decimalSeparator: string): string {
+type Column = (typeof COLUMNS)[number];
+
+function getColumnLabel(column: Column): string {
+  if (column === 'kind') return t('dataTransfer.csv.kind');
+  return t(column === 'currency' ? 'common.currency' : `gear.field.${column}`);
+}
+
+function formatCell(item: GearItem, column: Column, decimalSeparator: string): string {
   if (column === 'kind') return t(`dataTransfer.gear.kind.${item.kind}`);
-  if (column === 'condition') return item.condition ? t(`dataTransfer.gear.condition.${item.condition}`) : '';
+  if (column === 'condition') return item.condition ? t(`gear.condition.${item.condition}`) : '';
   const value = item[column];
   if (typeof value === 'number') return String(value).replace('.', decimalSeparator);
-  if (typeof value === 'boolean') return t(value ? 'dataTransfer.csv.yes' : 'dataTransfer.csv.no');
+  if (typeof value === 'boolean') return t(value ? 'common.yes' : 'common.no');
   return value ?? '';
 }
 
@@ -60,7 +67,7 @@ export async function writeGearCsv(
     escapeFormulae: UNSAFE_TEXT_PATTERN,
   };
   const encoder = new TextEncoder();
-  const header = COLUMNS.map((column) => t(`dataTransfer.gear.field.${column}`));
+  const header = COLUMNS.map(getColumnLabel);
   await consumeChunk(encoder.encode(BYTE_ORDER_MARK + unparse([header], options) + LINE_END));
 
   const addProgress = createProgressCounter(reportProgress, items.length);

@@ -58,7 +58,7 @@ export const settings = {
     },
     weather: {
       title: 'Weather',
-      text: 'To get a forecast, Fieldstop sends the place’s coordinates, rounded to about 1 km. Like any website, the weather service also sees your IP address.',
+      text: 'To get a forecast, Fieldstop sends the place’s coordinates, rounded to about a kilometre. Like any website, the weather service also sees your IP address.',
     },
     sync: {
       title: 'Sync, only if you turn it on',

@@ -25,7 +25,7 @@ const FILE_NAME_STEMS: Record<ExportFormat, string> = {
   zip: 'fieldstop-backup',
   json: 'fieldstop-export',
   csv: 'fieldstop-gear',
-  pdf: 'fieldstop-insurance',
+  pdf: 'fieldstop-report',
 };
 
 export function getExportFileName({ clock }: Services, format: ExportFormat): string {

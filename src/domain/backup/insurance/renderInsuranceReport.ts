@@ -66,8 +66,8 @@ function renderTotalNotes(items: readonly GearItem[]): Html[] {
 function renderTotals(report: InsuranceReport): Html | false {
   const rows = renderTotalRows(report);
   if (rows.length === 0) return false;
-  const headings = (['currency', 'purchasePrice', 'currentValue'] as const).map(
-    (field) => html`<th>${t(`dataTransfer.gear.field.${field}`)}</th>`,
+  const headings = (['common.currency', 'gear.field.purchasePrice', 'gear.field.currentValue'] as const).map(
+    (key) => html`<th>${t(key)}</th>`,
   );
   return html`<section class="block">
     <h2>${t('dataTransfer.report.totals')}</h2>

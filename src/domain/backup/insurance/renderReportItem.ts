@@ -46,14 +46,11 @@ function renderPurchaseFields(item: GearItem, languageTag: string): Html[] {
     ? html`<span class="serial">${item.serial ?? ''}</span>`
     : t('dataTransfer.report.noSerial');
   return [
-    renderField(t('dataTransfer.gear.field.serial'), serial, 'wide'),
-    renderField(
-      t('dataTransfer.gear.field.purchaseDate'),
-      item.purchaseDate && formatDate(item.purchaseDate),
-    ),
-    renderField(t('dataTransfer.gear.field.seller'), item.seller, 'wide'),
-    renderField(t('dataTransfer.gear.field.purchasePrice'), formatAmount(item.purchasePrice)),
-    renderField(t('dataTransfer.gear.field.currentValue'), formatAmount(item.currentValue)),
+    renderField(t('gear.field.serial'), serial, 'wide'),
+    renderField(t('gear.field.purchaseDate'), item.purchaseDate && formatDate(item.purchaseDate)),
+    renderField(t('gear.field.seller'), item.seller, 'wide'),
+    renderField(t('gear.field.purchasePrice'), formatAmount(item.purchasePrice)),
+    renderField(t('gear.field.currentValue'), formatAmount(item.currentValue)),
   ];
 }
 
@@ -62,8 +59,7 @@ function describeItem(item: GearItem, receiptCount: number, extraPhotoCount: num
   return [
     t(`dataTransfer.gear.kind.${kind}`),
     mount,
-    condition &&
-      `${t('dataTransfer.gear.field.condition')}: ${t(`dataTransfer.gear.condition.${condition}`)}`,
+    condition && `${t('gear.field.condition')}: ${t(`gear.condition.${condition}`)}`,
     receiptCount > 0 && t('dataTransfer.report.receiptsInAppendix', { count: receiptCount }),
     extraPhotoCount > 0 && t('dataTransfer.report.photosInAppendix', { count: extraPhotoCount }),
   ]

@@ -23,7 +23,7 @@ const EXPORTS = [
   ['fieldstop-backup-2027-08-06.zip', exportArchive],
   ['fieldstop-export-2027-08-06.json', exportJson],
   ['fieldstop-gear-2027-08-06.csv', exportGearCsv],
-  ['fieldstop-insurance-2027-08-06.pdf', exportReport],
+  ['fieldstop-report-2027-08-06.pdf', exportReport],
 ] as const;
 
 let services: FakeServices;
