@@ -7,6 +7,7 @@ import { openAssistantForm } from '@/hooks/useOpenAssistant';
 import { openSheet, useShareText } from '@/hooks/useSheetActions';
 import { t, translateMessage } from '@/i18n';
 
+import { AttachButton } from '../sheets/AttachButton';
 import { SheetRow } from '../sheets/SheetRow';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -52,7 +53,7 @@ export function AdviceScreen() {
       actions={<IconButton icon="share-outline" label={t('common.share')} onPress={shareAdvice} />}
       footer={
         <ButtonRow>
-          <Button label={t('sheets.attach')} variant="secondary" onPress={() => saveSheet('attach')} />
+          <AttachButton onPress={() => saveSheet('attach')} />
           {savedSheetId ? (
             <Button
               label={t('assistant.result.viewSheet')}

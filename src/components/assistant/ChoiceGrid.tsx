@@ -9,6 +9,8 @@ import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
+const MIN_THREE_COLUMN_WIDTH = 310;
+
 interface ChoiceGridProps<Value> {
   label: string;
   choices: readonly Choice<Value>[];
@@ -21,7 +23,7 @@ export function ChoiceGrid<Value>({ label, choices, value, onChange }: ChoiceGri
   const styles = useStyles();
   const { haptics } = useServices();
   const { width, fontScale } = useWindowDimensions();
-  const isWide = choices.some(({ description }) => description) || width / fontScale < 310;
+  const isWide = choices.some(({ description }) => description) || width / fontScale < MIN_THREE_COLUMN_WIDTH;
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>

@@ -6,7 +6,7 @@ import { t } from '@/i18n';
 
 import { Banner } from '../ui/Banner';
 import { LightDetailChips, LightPicker } from './LightPicker';
-import { MoonPhaseChips } from './MoonPhaseChips';
+import { MoonPhasePicker } from './MoonPhasePicker';
 import { OutsideNowCard } from './OutsideNowCard';
 
 const NIGHT_SKY_DETAILS = ['darkSky', 'moonlitLand', 'aurora', 'skyline'] as const;
@@ -16,7 +16,7 @@ function LightChoices({ assistant }: { assistant: Assistant }) {
   const isMeasured = inputs.measuredEv100 !== undefined;
   const lightDetail = isMeasured ? undefined : inputs.lightDetail;
 
-  if (inputs.subject === 'moon') return <MoonPhaseChips assistant={assistant} />;
+  if (inputs.subject === 'moon') return <MoonPhasePicker assistant={assistant} />;
   if (inputs.subject === 'nightSky') {
     return (
       <LightDetailChips
@@ -42,7 +42,7 @@ function LightChoices({ assistant }: { assistant: Assistant }) {
         lightDetail={lightDetail}
         onChange={(light, detail) => changeDraft(createLightChanges(light, detail))}
       />
-      {inputs.light === 'moon' && <MoonPhaseChips assistant={assistant} />}
+      {inputs.light === 'moon' && <MoonPhasePicker assistant={assistant} />}
     </>
   );
 }

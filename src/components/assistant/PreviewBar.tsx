@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeGear, describeLight } from '@/domain/exposure/describeInputs';
 import { formatExposureSummary } from '@/domain/exposure/formatExposure';
 import type { Assistant } from '@/hooks/useAssistant';
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { t, translateMessage } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 
@@ -13,6 +14,7 @@ import { Card } from '../ui/Card';
 
 /** The answer so far, with its first warning, and the way to the full result. */
 export function PreviewBar({ assistant: { inputs, advice, gear } }: { assistant: Assistant }) {
+  const isCompact = useIsCompactLayout();
   const [warning] = advice.warnings;
   return (
     <Card style={styles.card}>
@@ -29,7 +31,7 @@ export function PreviewBar({ assistant: { inputs, advice, gear } }: { assistant:
                 gear: describeGear(gear.body, gear.lens),
               })}
         </AppText>
-        <AppText variant="subheading" maxFontSizeMultiplier={1.2} style={styles.summary}>
+        <AppText variant={isCompact ? 'calloutStrong' : 'subheading'} maxFontSizeMultiplier={1.2}>
           {formatExposureSummary(advice.settings)}
         </AppText>
       </View>
@@ -37,7 +39,7 @@ export function PreviewBar({ assistant: { inputs, advice, gear } }: { assistant:
         label={t('assistant.preview.open')}
         size="small"
         onPress={() => router.navigate('/advice')}
-        style={styles.button}
+        style={!isCompact && styles.button}
       />
     </Card>
   );
@@ -46,6 +48,5 @@ export function PreviewBar({ assistant: { inputs, advice, gear } }: { assistant:
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 10, paddingRight: 10 },
   texts: { flex: 1, gap: spacing.xxs },
-  summary: { fontVariant: ['tabular-nums'] },
   button: { minHeight: 48, paddingHorizontal: 20 },
 });

@@ -9,6 +9,9 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 
+/** More steps than this fit a narrow phone only at the widths of their labels. */
+const MAX_EQUAL_STEP_COUNT = 5;
+
 interface StepBarProps {
   steps: readonly AssistantStep[];
   currentStep: AssistantStep;
@@ -27,7 +30,7 @@ export function StepBar({ steps, currentStep, onSelect }: StepBarProps) {
           aria-label={t('assistant.stepLabel', { step: t(`assistant.step.${step}`) })}
           aria-selected={step === currentStep}
           onPress={() => onSelect(step)}
-          style={styles.step}
+          style={[styles.step, steps.length <= MAX_EQUAL_STEP_COUNT && styles.equalStep]}
         >
           <View
             style={[
@@ -54,12 +57,14 @@ export function StepBar({ steps, currentStep, onSelect }: StepBarProps) {
 const useStyles = createThemedStyles((colors) => ({
   bar: { flexDirection: 'row', gap: spacing.xs, paddingHorizontal: SCREEN_MARGIN },
   step: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     gap: 6,
   },
+  equalStep: { flexBasis: 0 },
   line: { height: 4, borderRadius: radius.pill, backgroundColor: colors.border },
   passedLine: { backgroundColor: colors.accentMuted },
   currentLine: { backgroundColor: colors.accent },

@@ -42,15 +42,18 @@ export function ValueSlider({ label, values, value, valueText, onChange, endLabe
   const travel = Math.max(width - THUMB_SIZE, 1);
   const thumbOffset = lastIndex === 0 ? 0 : (index / lastIndex) * travel;
 
-  function selectIndex(nextIndex: number) {
-    const nextValue = values[clamp(nextIndex, 0, lastIndex)];
+  // `value` can lie between two of `values`.
+  const lowerValue = values.filter((candidate) => candidate < value).at(-1);
+  const higherValue = values.find((candidate) => candidate > value);
+
+  function selectValue(nextValue: number | undefined) {
     if (nextValue === undefined || nextValue === value) return;
     haptics.playTick();
     onChange(nextValue);
   }
 
   function selectPosition({ x }: { x: number }) {
-    selectIndex(Math.round(((x - THUMB_SIZE / 2) / travel) * lastIndex));
+    selectValue(values[Math.round(clamp((x - THUMB_SIZE / 2) / travel, 0, 1) * lastIndex)]);
   }
 
   const gesture = Gesture.Race(
@@ -75,8 +78,8 @@ export function ValueSlider({ label, values, value, valueText, onChange, endLabe
         <IconButton
           icon="remove"
           label={t('assistant.slider.decrease', { label })}
-          disabled={index === 0}
-          onPress={() => selectIndex(index - 1)}
+          disabled={lowerValue === undefined}
+          onPress={() => selectValue(lowerValue)}
         />
         <GestureDetector gesture={gesture}>
           <View
@@ -86,7 +89,7 @@ export function ValueSlider({ label, values, value, valueText, onChange, endLabe
             aria-valuetext={valueText}
             accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}
             onAccessibilityAction={({ nativeEvent }) =>
-              selectIndex(index + (nativeEvent.actionName === 'increment' ? 1 : -1))
+              selectValue(nativeEvent.actionName === 'increment' ? higherValue : lowerValue)
             }
             onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
             style={styles.slider}
@@ -100,8 +103,8 @@ export function ValueSlider({ label, values, value, valueText, onChange, endLabe
         <IconButton
           icon="add"
           label={t('assistant.slider.increase', { label })}
-          disabled={index === lastIndex}
-          onPress={() => selectIndex(index + 1)}
+          disabled={higherValue === undefined}
+          onPress={() => selectValue(higherValue)}
         />
       </View>
       {endLabels && (

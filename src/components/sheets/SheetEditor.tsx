@@ -36,7 +36,12 @@ export function SheetEditor({ sheet }: { sheet?: SettingsSheet }) {
           suffix="s"
           {...FRACTION_INPUT_PROPS}
         />
-        <FormNumberField control={control} name="aperture" label={t('exposure.setting.aperture')} />
+        <FormNumberField
+          control={control}
+          name="aperture"
+          prefix="f/"
+          label={t('exposure.setting.aperture')}
+        />
       </FieldRow>
       <FieldRow>
         <FormNumberField

@@ -25,6 +25,7 @@ import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { StackScreen } from '../ui/Screen';
 import { SectionLabel } from '../ui/SectionLabel';
+import { AttachButton } from './AttachButton';
 import { RequestSummary } from './RequestSummary';
 
 const SECONDARY_SETTINGS = ['metering', 'afMode', 'whiteBalanceK', 'expComp'] as const;
@@ -85,14 +86,14 @@ export function SheetScreen({ sheet }: { sheet: SettingsSheet }) {
         </>
       }
       footer={
-        <ButtonRow>
-          <Button
-            label={t('sheets.attach')}
-            variant={request ? 'secondary' : 'primary'}
-            onPress={() => openAttachToSession(sheet.id)}
-          />
-          {request && <Button label={t('sheets.reopen')} onPress={() => openAssistant(request, 'result')} />}
-        </ButtonRow>
+        request ? (
+          <ButtonRow>
+            <AttachButton onPress={() => openAttachToSession(sheet.id)} />
+            <Button label={t('sheets.reopen')} onPress={() => openAssistant(request, 'result')} />
+          </ButtonRow>
+        ) : (
+          <Button label={t('sheets.attach')} onPress={() => openAttachToSession(sheet.id)} />
+        )
       }
     >
       <AppText variant="title" role="heading">

@@ -141,7 +141,7 @@ export const assistant = {
   result: {
     save: 'Save as sheet',
     viewSheet: 'View sheet',
-    adjustHint: 'Tap a value to change it. The others follow.',
+    adjustHint: 'Tap a value to adjust it',
     adjust: 'Adjust %{setting}, %{value}',
     lower: { shutterS: 'Faster', aperture: 'Wider', iso: 'Cleaner' },
     higher: { shutterS: 'Slower', aperture: 'Narrower', iso: 'Noisier' },

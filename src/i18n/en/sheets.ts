@@ -10,6 +10,7 @@ export const sheets = {
   deleted: 'Sheet deleted',
   shareFailed: 'Couldn’t open sharing. Try again.',
   attach: 'Attach to session',
+  attachShort: 'Attach',
   reopen: 'Open in assistant',
   sourcePhoto: 'View the photo',
   madeFor: 'Made for',
