@@ -14,7 +14,7 @@ import { memoizeAsync } from '../memoizeAsync';
 import { decodeStoredRecord, encodeStoredRecord, getStorageKey, type StoredRecord } from './storedRecord';
 
 /** AsyncStorage deduplicates the keys of one call in quadratic time, and a batch is decoded in one task. */
-const BATCH_SIZE = 200;
+const BATCH_SIZE = 100;
 
 export interface CollectionState<Item> {
   status: 'loading' | 'ready' | 'error';
