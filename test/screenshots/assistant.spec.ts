@@ -97,6 +97,17 @@ captureScreen('assistant-motion', { ...free, act: clickControls('Wildlife', 'Mot
 captureScreen('assistant-intent', { ...free, act: clickControls('Wildlife', 'Intent step') });
 captureScreen('assistant-intent-pro', { ...pro, act: clickControls('Landscape', 'Intent step') });
 captureScreen('assistant-gear', { ...free, act: clickControls('Wildlife', 'Gear step') });
+captureScreen('assistant-gear-zoomed', {
+  ...free,
+  async act(page) {
+    await clickControls('Wildlife', 'Gear step')(page);
+    await page.getByRole('slider').hover({ position: { x: 200, y: 22 } });
+    await page.mouse.down();
+    await page.mouse.move(0, 400, { steps: 8 });
+    await page.mouse.up();
+    await page.getByText('100 mm · like 150 mm').waitFor();
+  },
+});
 captureScreen('assistant-gear-empty', { path: '/assistant', act: clickControls('Gear step') });
 captureScreen('assistant-gear-lenses', { ...free, act: clickControls('Gear step', /^Lens: /) });
 captureScreen('assistant-gear-catalog', {

@@ -10,7 +10,7 @@ const MARKED_FOCAL_LENGTHS_MM = [
 
 export type GearChoice = Pick<AssistantInputs, 'bodyId' | 'lensId' | 'support'>;
 
-export interface AssistantGear {
+interface AssistantGear {
   bodies: GearItem[];
   /** Lenses that fit `body` come first. */
   lenses: GearItem[];

@@ -97,7 +97,7 @@ export const exposure = {
     typical: 'typical for this light',
     measured: 'measured from your photo',
     moonPhase: 'the Moon is %{percent}% lit',
-    lowSun: 'the sun is only %{elevation} high',
+    lowSun: 'allowing for the sun at %{elevation}',
     sunAndCloud: 'sun at %{elevation}, %{percent}% cloud',
     sunWithoutForecast: 'sun at %{elevation}, assuming no cloud',
   },

@@ -31,6 +31,15 @@ describe('detail', () => {
     expect([readSetting('Shutter'), readSetting('Aperture')]).toEqual(['2 s', 'f/22']);
   });
 
+  test('a reopened result leads on to the form from another tab', async () => {
+    const { getPathname } = await renderApp('/journal?section=sheets', { records });
+    await press(/^Harbour at noon/);
+    await press('Open in assistant');
+    await press(/^Generic gear/);
+
+    expect(getPathname()).toBe('/assistant');
+  });
+
   test('Delete removes the sheet and its request', async () => {
     const { services } = await renderApp(`/sheets/${sheet.id}`, { records });
     await press('Delete sheet');
