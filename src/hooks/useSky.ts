@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useMemo } from 'react';
+import { useCallback, useMemo } from 'react';
 
 import {
   computeSkyDay,
@@ -7,7 +7,6 @@ import {
   type SkyDay,
   type SkyNight,
 } from '@/domain/sky/skyDay';
-import { computeSkyOutlook, type SkyOutlook } from '@/domain/sky/skyOutlook';
 import type { CalendarDate } from '@/domain/time/calendarDate';
 import { getLocalDate } from '@/domain/time/timeZone';
 import { getHomeDateStore } from '@/store/homeDateStore';
@@ -25,8 +24,6 @@ export interface Sky {
   isToday: boolean;
   day: SkyDay;
   night: SkyNight;
-  /** Null during the first render. */
-  outlook: SkyOutlook | null;
   selectDate(date: CalendarDate): void;
 }
 
@@ -51,13 +48,5 @@ export function useSky(location: GeoLocation): Sky {
   const nightDate = isToday ? getCurrentNightDate(day.sun, now) : date;
   const night = useMemo(() => computeSkyNight(observer, nightDate), [observer, nightDate]);
 
-  const outlookQuery = useMemo(() => ({ observer, date, nightDate }), [observer, date, nightDate]);
-  const deferredQuery = useDeferredValue<typeof outlookQuery | null>(outlookQuery, null);
-  const outlook = useMemo(
-    () =>
-      deferredQuery && computeSkyOutlook(deferredQuery.observer, deferredQuery.date, deferredQuery.nightDate),
-    [deferredQuery],
-  );
-
-  return { location, now, date, today, isToday, day, night, outlook, selectDate };
+  return { location, now, date, today, isToday, day, night, selectDate };
 }

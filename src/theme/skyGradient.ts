@@ -16,7 +16,6 @@ interface SkyPalette {
   /** In ascending order of the sun's elevation. */
   stops: readonly [GradientStop, ...GradientStop[]];
   text: string;
-  onText: string;
   /** `#RRGGBBAA`, drawn over the sky behind a control's label. */
   controlFill: string;
   sun: string;
@@ -34,15 +33,14 @@ const NATURAL_SKY_PALETTE: SkyPalette = {
     { elevationDeg: -18, zenith: '#05070F', middle: '#0C1330', horizon: '#1D2852', ground: '#0B0F20' },
     { elevationDeg: -12, zenith: '#080D2B', middle: '#131E52', horizon: '#2F3F80', ground: '#10152F' },
     { elevationDeg: -6, zenith: '#101A4D', middle: '#263C94', horizon: '#7478CC', ground: '#1D2150' },
-    { elevationDeg: -4, zenith: '#18215A', middle: '#4B3E8E', horizon: '#E0745E', ground: '#47283A' },
-    { elevationDeg: 0, zenith: '#252A68', middle: '#96466F', horizon: '#FF8E42', ground: '#6B3524' },
-    { elevationDeg: 12, zenith: '#243B7F', middle: '#7E5A94', horizon: '#F0955A', ground: '#77472F' },
-    { elevationDeg: 20, zenith: '#1D4490', middle: '#4C66B4', horizon: '#D9B49C', ground: '#54505C' },
-    { elevationDeg: 30, zenith: '#14499A', middle: '#2A70C4', horizon: '#86BDF0', ground: '#284E78' },
+    { elevationDeg: -4, zenith: '#18215A', middle: '#343F9A', horizon: '#B583B0', ground: '#2E2650' },
+    { elevationDeg: 0, zenith: '#252A68', middle: '#8E4069', horizon: '#FF8E42', ground: '#6B3524' },
+    { elevationDeg: 12, zenith: '#243B7F', middle: '#744F8E', horizon: '#F0955A', ground: '#77472F' },
+    { elevationDeg: 20, zenith: '#1B3E88', middle: '#445BA8', horizon: '#D9B49C', ground: '#54505C' },
+    { elevationDeg: 30, zenith: '#10408C', middle: '#2060B2', horizon: '#86BDF0', ground: '#284E78' },
   ],
   text: '#FFFFFF',
-  onText: '#1C1B19',
-  controlFill: '#FFFFFF26',
+  controlFill: '#FFFFFF21',
   sun: '#FFF1D4',
   goldenHour: '#FFB224',
   blueHour: '#7C96FF',
@@ -60,7 +58,6 @@ const RED_SKY_PALETTE: SkyPalette = {
     { elevationDeg: 6, zenith: '#000000', middle: '#200404', horizon: '#5A0C0A', ground: '#1C0303' },
   ],
   text: '#FF4A3D',
-  onText: '#000000',
   controlFill: '#FF4A3D1F',
   sun: '#FF4A3D',
   goldenHour: '#FF4A3D',
@@ -78,19 +75,12 @@ export function getSkyPalette({ name }: Theme): SkyPalette {
 
 /** Returns the theme in which ordinary text and controls are legible over the sky. */
 export function createSkyTheme(theme: Theme): Theme {
-  const { text, onText, controlFill } = getSkyPalette(theme);
-  const colors = {
-    text,
-    textSecondary: text,
-    accentText: text,
-    accent: text,
-    onAccent: onText,
-    fill: controlFill,
-  };
+  const { text, controlFill } = getSkyPalette(theme);
+  const colors = { text, textSecondary: text, accentText: text, fill: controlFill };
   return { ...theme, colorScheme: 'dark', colors: { ...theme.colors, ...colors } };
 }
 
-function mixColors(startColor: string, endColor: string, fraction: number): string {
+export function mixColors(startColor: string, endColor: string, fraction: number): string {
   const channels = [1, 3, 5].map((offset) => {
     const startValue = parseInt(startColor.slice(offset, offset + 2), 16);
     const endValue = parseInt(endColor.slice(offset, offset + 2), 16);

@@ -4,7 +4,7 @@ import type { PreviewOptions } from '../browser/openPreview';
 import { createLocationFixture } from '../fixtures/records';
 import { captureScreen } from './captureScreen';
 
-const FULL_HEIGHT = 1900;
+const FULL_HEIGHT = 1850;
 
 const lisbonOptions = {
   path: '/',
@@ -29,7 +29,7 @@ const tromsoOptions = createSavedLocationOptions({
 });
 
 function waitForSky(page: Page) {
-  return page.getByRole('slider', { name: 'Sun path' }).waitFor();
+  return page.getByText('Next meteor shower').waitFor();
 }
 
 function setClock(isoTime: string) {
@@ -47,7 +47,7 @@ async function scrubToSunset(page: Page) {
   await page.mouse.down();
   await page.mouse.move(303, 300, { steps: 5 });
   await page.mouse.up();
-  await page.getByRole('button', { name: 'Now', exact: true }).waitFor();
+  await page.getByRole('button', { name: 'Back to now' }).waitFor();
 }
 
 async function planPerseidNight(page: Page) {

@@ -17,7 +17,7 @@ import {
 } from './describeLightTable';
 
 /** Below this window width, divided by the font scale, each row's name moves above its times. */
-const MIN_THREE_COLUMN_WIDTH = 350;
+const MIN_THREE_COLUMN_WIDTHS = { clock24Hour: 350, clock12Hour: 420 };
 
 const DOT_COLORS = { blue: 'blueHour', golden: 'goldenHour', sun: 'sunrise', night: 'darkness' } as const;
 
@@ -32,7 +32,6 @@ function TimeCell({ cell, isUpcoming }: { cell: LightCell; isUpcoming: boolean }
         variant={isUpcoming ? 'calloutStrong' : 'callout'}
         color={isUpcoming ? 'text' : 'textSecondary'}
         align="right"
-        style={styles.time}
       >
         {cell.text}
       </AppText>
@@ -50,7 +49,8 @@ export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }
   const palette = getSkyPalette(useTheme());
   const timeFormat = useTimeFormat(location.timeZone);
   const { width, fontScale } = useWindowDimensions();
-  const nameStyle = width / fontScale < MIN_THREE_COLUMN_WIDTH ? styles.stackedName : styles.inlineName;
+  const minWidth = MIN_THREE_COLUMN_WIDTHS[timeFormat.uses24HourClock ? 'clock24Hour' : 'clock12Hour'];
+  const nameStyle = width / fontScale < minWidth ? styles.stackedName : styles.inlineName;
   const footnote = describeLightFootnote(day.sun);
   const isUpcoming = ({ endTime }: LightCell) => endTime !== null && (!isToday || endTime > now);
 
@@ -95,9 +95,8 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   dataRow: { paddingTop: 6 },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  inlineName: { width: '36%' },
+  inlineName: { width: '34%' },
   stackedName: { width: '100%' },
   dot: { width: 10, height: 10, borderRadius: radius.pill },
   cell: { flex: 1 },
-  time: { fontVariant: ['tabular-nums'] },
 });

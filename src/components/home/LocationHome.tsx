@@ -1,21 +1,17 @@
-import { router } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { RemindMeButton } from '@/components/reminders/RemindMeButton';
 import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { ForecastCard } from '@/components/weather/ForecastCard';
 import { getDayBounds } from '@/domain/time/timeZone';
 import { useForecast } from '@/hooks/useForecast';
 import { useSky } from '@/hooks/useSky';
-import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';
 import type { GeoLocation } from '@/types/location';
 
-import { describeMeteorShower, describeMilkyWay } from './describeNightSky';
 import { HomeLayout } from './HomeLayout';
 import { LightCard } from './LightCard';
-import { MoonCard } from './MoonCard';
-import { NightSkyCard } from './NightSkyCard';
+import { NightCards } from './NightCards';
 import { Shortcuts } from './Shortcuts';
 import { SkyHeader } from './SkyHeader';
 import { SkyHero } from './SkyHero';
@@ -31,9 +27,8 @@ interface LocationHomeProps {
 /** Home for a known location. */
 export function LocationHome({ location, isDeviceLocation, refreshLocation }: LocationHomeProps) {
   const sky = useSky(location);
-  const { date, today, isToday, night, outlook, selectDate } = sky;
+  const { date, today, isToday, selectDate } = sky;
   const forecast = useForecast(location);
-  const timeFormat = useTimeFormat(location.timeZone);
   const [isWeekStripOpen, setIsWeekStripOpen] = useState(false);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = useCallback(() => setIsPickerOpen(true), []);
@@ -72,23 +67,8 @@ export function LocationHome({ location, isDeviceLocation, refreshLocation }: Lo
           startTime={isToday ? undefined : getDayBounds(date, location.timeZone).start}
         />
         <LightCard sky={sky} />
-        <MoonCard sky={sky} />
-        <NightSkyCard
-          label={t(isToday ? 'home.milkyWay.titleTonight' : 'home.milkyWay.title')}
-          summary={describeMilkyWay(night.milkyWay, timeFormat)}
-        />
-        {outlook && (
-          <NightSkyCard
-            label={t('home.meteors.title')}
-            summary={describeMeteorShower(outlook.meteorShower, sky, timeFormat)}
-          />
-        )}
-        <Button
-          label={t('home.remindMe')}
-          icon="notifications-outline"
-          variant="secondary"
-          onPress={() => router.navigate('/reminders/edit')}
-        />
+        <NightCards sky={sky} />
+        <RemindMeButton location={location} />
       </HomeLayout>
       {isPickerOpen && (
         <DateTimeDialog

@@ -4,6 +4,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { formatBearing } from '@/domain/sky/formatBearing';
 import { getMoonState } from '@/domain/sky/moonState';
+import type { NextMoonPhases } from '@/domain/sky/nextMoonPhases';
 import type { HorizonEvent } from '@/domain/sky/sunDay';
 import { formatDate } from '@/domain/time/formatDate';
 import { formatTime } from '@/domain/time/formatTime';
@@ -26,7 +27,12 @@ function MoonFact({ label, value }: { label: string; value: string }) {
   );
 }
 
-export function MoonCard({ sky: { location, day, outlook, now, isToday } }: { sky: Sky }) {
+interface MoonCardProps {
+  sky: Sky;
+  nextPhases: NextMoonPhases | undefined;
+}
+
+export function MoonCard({ sky: { location, day, now, isToday }, nextPhases }: MoonCardProps) {
   const styles = useStyles();
   const timeFormat = useTimeFormat(location.timeZone);
   const { rise, set, polarState } = day.moon;
@@ -63,10 +69,10 @@ export function MoonCard({ sky: { location, day, outlook, now, isToday } }: { sk
             <MoonFact label={t('home.moon.set')} value={formatEvent(set)} />
           </View>
         )}
-        {outlook && (
+        {nextPhases && (
           <View style={styles.factRow}>
-            <MoonFact label={t('home.moon.nextFull')} value={formatPhaseDate(outlook.moonPhases.fullTime)} />
-            <MoonFact label={t('home.moon.nextNew')} value={formatPhaseDate(outlook.moonPhases.newTime)} />
+            <MoonFact label={t('home.moon.nextFull')} value={formatPhaseDate(nextPhases.fullTime)} />
+            <MoonFact label={t('home.moon.nextNew')} value={formatPhaseDate(nextPhases.newTime)} />
           </View>
         )}
       </View>

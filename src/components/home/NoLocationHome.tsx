@@ -20,18 +20,20 @@ const ILLUSTRATED_SUN_ELEVATION_DEG = 4;
 function SunIllustration() {
   const { text, sun } = getSkyPalette(useTheme());
   return (
-    <Svg width="100%" height={CURVE_SKY_HEIGHT} viewBox={`0 0 320 ${CURVE_SKY_HEIGHT}`} aria-hidden>
-      <Path
-        d={`M30 ${CURVE_SKY_HEIGHT}Q160 -56 290 ${CURVE_SKY_HEIGHT}`}
-        fill="none"
-        stroke={text}
-        strokeWidth={2.5}
-        strokeDasharray="1 8"
-        strokeLinecap="round"
-      />
-      <Circle cx={264} cy={75} r={20} fill={sun} opacity={0.25} />
-      <Circle cx={264} cy={75} r={10} fill={sun} />
-    </Svg>
+    <View>
+      <Svg width="100%" height={CURVE_SKY_HEIGHT} viewBox={`0 0 320 ${CURVE_SKY_HEIGHT}`} aria-hidden>
+        <Path
+          d={`M30 ${CURVE_SKY_HEIGHT}Q160 -56 290 ${CURVE_SKY_HEIGHT}`}
+          fill="none"
+          stroke={text}
+          strokeWidth={2.5}
+          strokeDasharray="1 8"
+          strokeLinecap="round"
+        />
+        <Circle cx={264} cy={75} r={20} fill={sun} opacity={0.25} />
+        <Circle cx={264} cy={75} r={10} fill={sun} />
+      </Svg>
+    </View>
   );
 }
 

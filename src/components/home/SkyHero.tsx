@@ -61,6 +61,7 @@ export function SkyHero({ sky, header }: { sky: Sky; header: ReactNode }) {
           scrubbedTime !== null && (
             <Button
               label={t(isToday ? 'home.headline.backToNow' : 'home.headline.reset')}
+              accessibilityLabel={isToday ? t('home.headline.backToNowLabel') : undefined}
               icon="arrow-undo"
               size="small"
               variant="secondary"

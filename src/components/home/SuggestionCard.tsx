@@ -24,7 +24,8 @@ export function SuggestionCard({ sky }: { sky: Sky }) {
 
   const { suggestion, inputs, gear } = result;
   const title = describeSuggestion(suggestion, inputs.subject, sky.now, timeFormat);
-  const settings = formatExposureSummary(result.settings);
+  // No-break spaces keep the three values on one line.
+  const settings = formatExposureSummary(result.settings).replace(/ /g, '\u00a0');
   const detail = gear
     ? t('home.suggestion.withGear', { gear: formatGearShortName(gear), settings })
     : t('home.suggestion.withoutGear', { settings });

@@ -34,20 +34,17 @@ interface WeekDayProps {
 function WeekDay({ location, date, isSelected, onSelect }: WeekDayProps) {
   const { colors } = useTheme();
   const { phaseDeg } = getMoonState(getDayBounds(date, location.timeZone).end);
-  const textColor = isSelected ? 'onAccent' : 'text';
   return (
     <Touchable
       aria-label={formatDate(date, 'full')}
       aria-selected={isSelected}
       onPress={() => onSelect(date)}
-      style={[styles.day, isSelected && { backgroundColor: colors.accent }]}
+      style={[styles.day, isSelected && { backgroundColor: colors.fill, borderColor: colors.text }]}
     >
-      <AppText variant="secondary" color={textColor} maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
+      <AppText variant="secondary" maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
         {formatWeekday(getWeekday(date))}
       </AppText>
-      <AppText variant="subheading" color={textColor}>
-        {formatDate(date, 'day')}
-      </AppText>
+      <AppText variant="subheading">{formatDate(date, 'day')}</AppText>
       <MoonPhase phaseDeg={phaseDeg} lat={location.lat} size={14} />
     </Touchable>
   );
@@ -131,6 +128,8 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xxs,
     paddingVertical: spacing.sm,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
     borderRadius: radius.md,
   },
   controls: { flexDirection: 'row', alignItems: 'center' },

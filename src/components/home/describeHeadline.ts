@@ -64,16 +64,17 @@ function describeBearing(
   return null;
 }
 
+/** `timeText` gives the clock times of `period`. */
 function describePeriod(
-  { location, day, timeFormat }: HeadlineContext,
+  { location, day }: HeadlineContext,
   period: LightPeriod,
   time: number,
+  timeText: string,
 ): string {
-  // Near a pole a period can last for days, which two clock times would not convey.
+  // Near a pole a period can last for days, which clock times would not convey.
   if (getDurationMs(period) >= DAY_MS) return describeSun(location, time).position;
-  const timeRange = formatTimeRange(period, timeFormat);
   const bearing = describeBearing(day.sun, period, time);
-  return bearing ? `${timeRange} · ${bearing}` : timeRange;
+  return bearing ? `${timeText} · ${bearing}` : timeText;
 }
 
 function describeUnchangingLight(location: Coordinates, label: string, time: number): Headline {
@@ -90,7 +91,7 @@ export function describeCountdown(context: HeadlineContext, now: number): Headli
   return {
     label: t(isInProgress ? 'home.headline.endsIn' : 'home.headline.startsIn', { phase }),
     value: formatMinuteCount(minuteCount),
-    detail: describePeriod(context, period, now),
+    detail: describePeriod(context, period, now, formatTimeRange(period, context.timeFormat)),
     time: now,
   };
 }
@@ -103,10 +104,11 @@ export function describePlannedDay(context: HeadlineContext): Headline {
     latestFirst.find(({ phase }) => phase === 'golden') ?? latestFirst.find(({ phase }) => phase === 'blue');
   if (!period) return describeUnchangingLight(context.location, t('home.headline.atMidday'), sun.noon);
 
+  const endText = t('home.light.until', { time: formatTime(period.end, context.timeFormat) });
   return {
     label: t('home.headline.startsAt', { phase: t(`home.phase.${period.phase}`) }),
     value: formatTime(period.start, context.timeFormat),
-    detail: describePeriod(context, period, period.start),
+    detail: describePeriod(context, period, period.start, endText),
     time: period.start,
   };
 }

@@ -18,9 +18,14 @@ export function describeSuggestion(
   const event = containsTime(opportunity, now)
     ? t('home.suggestion.eventNow', { name })
     : t('home.suggestion.eventAt', { name, time: formatTime(opportunity.start, timeFormat) });
-  const subjectLabel = t(`exposure.subject.${subject}`);
-  const params = { event, subject: subject === 'moon' ? subjectLabel : subjectLabel.toLowerCase() };
-  return skyCondition === 'unknown'
-    ? t('home.suggestion.title', params)
-    : t('home.suggestion.titleWithSky', { ...params, sky: t(`home.suggestion.sky.${skyCondition}`) });
+  const eventWithSky =
+    skyCondition === 'unknown'
+      ? event
+      : t('home.suggestion.withSky', { event, sky: t(`home.suggestion.sky.${skyCondition}`) });
+  // The name of a night-sky event is its subject already.
+  if (subject === 'moon' || subject === 'nightSky') return eventWithSky;
+  return t('home.suggestion.withSubject', {
+    event: eventWithSky,
+    subject: t(`exposure.subject.${subject}`).toLowerCase(),
+  });
 }

@@ -1,3 +1,4 @@
+import type { Coordinates } from '@/types/common';
 import type { WeatherSnapshot } from '@/types/weather';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
@@ -5,6 +6,7 @@ import { containsTime, type Interval } from '../time/interval';
 import { findWeatherAt } from '../weather/findWeatherAt';
 import type { Opportunity } from './opportunities';
 import { getSkyCondition, type SkyCondition } from './skyCondition';
+import { getSunPosition } from './skyPosition';
 
 /** An opportunity with less time left than this is not worth setting up for. */
 const MIN_REMAINING_MS = 5 * MINUTE_MS;
@@ -12,6 +14,9 @@ const MIN_REMAINING_MS = 5 * MINUTE_MS;
 /** A long opportunity is judged by its beginning. */
 const MAX_JUDGED_DURATION_MS = 2 * HOUR_MS;
 const SCORE_PENALTY_PER_HOUR = 1.5;
+
+/** With a lower sun, sunset settings would underexpose, and the adjoining blue hour is suggested instead. */
+const MIN_GOLDEN_ELEVATION_DEG = -1.5;
 
 /** How rewarding each opportunity is under each sky, from 0 (pointless) to 100. */
 const SCORES: Record<Opportunity['type'], Record<SkyCondition, number>> = {
@@ -25,26 +30,35 @@ const SCORES: Record<Opportunity['type'], Record<SkyCondition, number>> = {
   night: { unknown: 10, clear: 10, brokenCloud: 10, overcast: 10, fog: 15, wet: 15 },
 };
 
+interface Site {
+  location: Coordinates;
+  /** The hourly forecast; empty without one. */
+  hours: readonly WeatherSnapshot[];
+}
+
 export interface Suggestion {
   opportunity: Opportunity;
   /** The time that the weather and the settings refer to. */
   shootTime: number;
+  sunElevationDeg: number;
   weather: WeatherSnapshot | null;
   skyCondition: SkyCondition;
 }
 
 function createSuggestion(
   opportunity: Opportunity,
-  hours: readonly WeatherSnapshot[],
+  { location, hours }: Site,
   earliestTime: number,
 ): Suggestion {
   const start = Math.max(opportunity.start, earliestTime);
   const shootTime = start + Math.min(opportunity.end - start, MAX_JUDGED_DURATION_MS) / 2;
   const weather = findWeatherAt(hours, shootTime);
-  return { opportunity, shootTime, weather, skyCondition: getSkyCondition(weather) };
+  const sunElevationDeg = getSunPosition(location, shootTime).elevationDeg;
+  return { opportunity, shootTime, sunElevationDeg, weather, skyCondition: getSkyCondition(weather) };
 }
 
-function getBaseScore({ opportunity, skyCondition }: Suggestion): number {
+function getBaseScore({ opportunity, skyCondition, sunElevationDeg }: Suggestion): number {
+  if (opportunity.type === 'golden' && sunElevationDeg < MIN_GOLDEN_ELEVATION_DEG) return 0;
   return SCORES[opportunity.type][skyCondition];
 }
 
@@ -61,12 +75,12 @@ function rankSuggestions(
 /** Picks the best opportunity that is in progress or starts within 24 hours of `now`, preferring sooner ones. */
 export function chooseSuggestion(
   opportunities: readonly Opportunity[],
-  hours: readonly WeatherSnapshot[],
+  site: Site,
   now: number,
 ): Suggestion | null {
   const suggestions = opportunities
     .filter(({ start, end }) => start < now + DAY_MS && end - now >= MIN_REMAINING_MS)
-    .map((opportunity) => createSuggestion(opportunity, hours, now));
+    .map((opportunity) => createSuggestion(opportunity, site, now));
   const getDelayPenalty = ({ opportunity }: Suggestion) =>
     (Math.max(0, opportunity.start - now) / HOUR_MS) * SCORE_PENALTY_PER_HOUR;
   return rankSuggestions(suggestions, getDelayPenalty)[0] ?? null;
@@ -78,12 +92,12 @@ export function chooseSuggestion(
  */
 export function choosePlannedSuggestion(
   opportunities: readonly Opportunity[],
-  hours: readonly WeatherSnapshot[],
+  site: Site,
   day: Interval,
 ): Suggestion | null {
   const suggestions = opportunities
     .filter(({ type, start }) => containsTime(day, start) || type === 'milkyWay' || type === 'meteorShower')
-    .map((opportunity) => createSuggestion(opportunity, hours, day.start))
+    .map((opportunity) => createSuggestion(opportunity, site, day.start))
     .reverse();
   return rankSuggestions(suggestions, () => 0)[0] ?? null;
 }

@@ -4,13 +4,19 @@ import { createDefaultInputs } from '../exposure/subjectDefaults';
 import { getMoonState } from './moonState';
 import type { Suggestion } from './suggestion';
 
-/** Returns assistant inputs that need no Pro dimension, so that every user gets the settings on the card. */
-export function createSuggestionInputs({
-  opportunity,
-  skyCondition,
-  shootTime,
-}: Suggestion): AssistantInputs {
+/** Halfway between the light table's entries for a low sun and for sunset. */
+const MIN_LOW_SUN_ELEVATION_DEG = 3;
+
+/**
+ * Returns the assistant inputs for `suggestion`. Under the sun they hold both the conditions, which Pro uses, and
+ * the nearest entry of the light table, which the free tier uses.
+ */
+export function createSuggestionInputs(suggestion: Suggestion): AssistantInputs {
+  const { opportunity, skyCondition, shootTime, sunElevationDeg, weather } = suggestion;
+  const conditions = { isOutsideNow: true, sunElevationDeg, weather: weather ?? undefined };
+  const goldenDetail = sunElevationDeg >= MIN_LOW_SUN_ELEVATION_DEG ? 'lowSun' : 'sunset';
   const isSunHidden = skyCondition === 'overcast' || skyCondition === 'fog' || skyCondition === 'wet';
+
   switch (opportunity.type) {
     case 'meteorShower':
     case 'milkyWay':
@@ -22,19 +28,23 @@ export function createSuggestionInputs({
         moonIllumination: getMoonState(shootTime).illumination,
       };
     case 'golden':
-      return isSunHidden
-        ? { ...createDefaultInputs('landscape'), light: 'overcast', lightDetail: 'heavyOvercast' }
-        : { ...createDefaultInputs('landscape'), light: 'sun', lightDetail: 'sunset' };
+      return {
+        ...createDefaultInputs('landscape'),
+        ...conditions,
+        lightDetail: goldenDetail,
+        support: 'tripod',
+      };
     case 'blue':
       return {
         ...createDefaultInputs('architecture'),
-        light: 'sun',
+        ...conditions,
         lightDetail: 'blueHour',
         support: 'tripod',
       };
     case 'day':
       return {
         ...createDefaultInputs(skyCondition === 'overcast' ? 'portrait' : 'street'),
+        ...conditions,
         light: isSunHidden ? 'overcast' : 'sun',
       };
     case 'twilight':

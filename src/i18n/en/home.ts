@@ -35,6 +35,7 @@ export const home = {
     sunBelow: 'Sun %{degrees}° below the horizon',
     sunOnHorizon: 'Sun on the horizon',
     backToNow: 'Now',
+    backToNowLabel: 'Back to now',
     reset: 'Reset',
   },
   sun: {
@@ -126,8 +127,8 @@ export const home = {
     },
   },
   suggestion: {
-    title: '%{event}: %{subject}',
-    titleWithSky: '%{event}, %{sky}: %{subject}',
+    withSky: '%{event}, %{sky}',
+    withSubject: '%{event}: %{subject}',
     eventAt: '%{name} at %{time}',
     eventNow: '%{name} now',
     name: {
@@ -147,7 +148,7 @@ export const home = {
       wet: 'wet weather',
     },
     withGear: 'With your %{gear}: %{settings}',
-    withoutGear: 'With a typical camera: %{settings}',
+    withoutGear: 'Typical camera: %{settings}',
   },
   shortcuts: {
     importPhoto: 'Import photo',
@@ -155,5 +156,4 @@ export const home = {
     assistant: 'Assistant',
     proLabel: '%{label}, Pro',
   },
-  remindMe: 'Remind me before golden hour',
 };

@@ -7,7 +7,7 @@ import { computeSkyDay, computeSkyNight } from '../skyDay';
 import type { ObserverLocation } from '../solarDay';
 import { choosePlannedSuggestion, chooseSuggestion } from '../suggestion';
 import { createSuggestionInputs } from '../suggestionInputs';
-import { formatLocalTime, LISBON, LONGYEARBYEN, parseLocalTime } from './skyFixtures';
+import { formatLocalTime, LISBON, LONGYEARBYEN, parseLocalTime, TROMSO } from './skyFixtures';
 
 const EMPTY_SNAPSHOT: WeatherSnapshot = {
   time: 0,
@@ -33,7 +33,7 @@ function chooseSuggestionAt(
     time: now + hourIndex * HOUR_MS,
   }));
   const opportunities = listOpportunities(computeSkyDay(location, date), computeSkyNight(location, date));
-  const suggestion = chooseSuggestion(opportunities, hours, now);
+  const suggestion = chooseSuggestion(opportunities, { location, hours }, now);
   if (!suggestion) throw new Error(`No suggestion at dateTime ${dateTime}`);
   return suggestion;
 }
@@ -78,7 +78,9 @@ test.each([
 ])('for the planned date %s, suggests %s', (date, type, expectedStart) => {
   const day = computeSkyDay(LISBON, date);
   const opportunities = listOpportunities(day, computeSkyNight(LISBON, date));
-  expect(choosePlannedSuggestion(opportunities, [], day.sun)?.opportunity).toMatchObject({
+  expect(
+    choosePlannedSuggestion(opportunities, { location: LISBON, hours: [] }, day.sun)?.opportunity,
+  ).toMatchObject({
     type,
     start: parseLocalTime(LISBON, expectedStart),
   });
@@ -94,9 +96,19 @@ test.each(['2027-06-21 12:00', '2027-12-21 12:00'])('has a suggestion in Longyea
   );
 });
 
+test.each([
+  ['after sunset', '2027-08-06 20:45', LISBON],
+  ['in the polar night', '2027-12-21 10:00', TROMSO],
+])('prefers the blue hour to the dim end of golden light %s', (_description, dateTime, location) => {
+  expect(chooseSuggestionAt(dateTime, { cloudCoverPct: 40 }, location).opportunity.type).toBe('blue');
+});
+
 test('the Milky Way gets night-sky inputs on a tripod', () => {
   const suggestion = chooseSuggestionAt('2027-08-06 21:30', { cloudCoverPct: 0 });
-  expect(createSuggestionInputs(suggestion)).toMatchObject({ subject: 'nightSky', support: 'tripod' });
+  expect(createSuggestionInputs(suggestion)).toMatchObject({
+    subject: 'nightSky',
+    support: 'tripod',
+  });
 });
 
 test.each([
