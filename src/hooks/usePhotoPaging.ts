@@ -11,7 +11,7 @@ export interface PhotoListParams {
   list?: 'gallery';
 }
 
-export interface PhotoPaging {
+interface PhotoPaging {
   index: number;
   count: number;
   previousId: string | undefined;

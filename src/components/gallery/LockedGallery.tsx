@@ -8,7 +8,7 @@ import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { radius, spacing } from '@/theme/metrics';
-import { getSkyGradient, getSkyPalette } from '@/theme/skyGradient';
+import { getSkyGradient } from '@/theme/skyGradient';
 import { useTheme } from '@/theme/ThemeContext';
 
 import { AppText } from '../ui/AppText';
@@ -23,13 +23,13 @@ const PREVIEW_ROWS = [
 ];
 
 function GalleryPreview() {
-  const palette = getSkyPalette(useTheme());
+  const theme = useTheme();
   return (
     <View aria-hidden style={styles.preview}>
       {PREVIEW_ROWS.map((row, rowIndex) => (
         <View key={rowIndex} style={styles.previewRow}>
           {row.map(({ sunElevationDeg, rating }) => {
-            const { zenith, middle, horizon, ground } = getSkyGradient(palette, sunElevationDeg);
+            const { zenith, middle, horizon, ground } = getSkyGradient(theme, sunElevationDeg);
             return (
               <LinearGradient
                 key={sunElevationDeg}

@@ -19,7 +19,7 @@ const PANASONIC_PREVIEW_TAG_ID = 0x002e;
 const MAX_XMP_BYTES = 128 * 1024;
 
 /** The tags of a file by origin, each list in file order. */
-export interface TagSources {
+interface TagSources {
   exif: RawTags[];
   xmp: RawTags[];
   makerNote: RawTags[];

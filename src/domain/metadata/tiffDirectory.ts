@@ -26,7 +26,7 @@ const EXIFR_OPTIONS = {
 };
 
 /** A region whose offset 0 is the origin of the offsets in its directories. */
-export interface TiffRegion {
+interface TiffRegion {
   reader: ByteReader;
   isLittleEndian: boolean;
 }

@@ -8,7 +8,7 @@ import { appendPhotoToSession } from './photoLinks';
 import { storePhoto } from './storePhoto';
 
 /** `imageNotStored`: the record exists without its file. `notStored`: a record could not be written. */
-export type ImportFailureReason = AnalysisFailureReason | 'imageNotStored' | 'notStored';
+type ImportFailureReason = AnalysisFailureReason | 'imageNotStored' | 'notStored';
 
 export type ImportOutcome =
   | { status: 'imported' | 'duplicate'; image: PickedImage; photoId: string }

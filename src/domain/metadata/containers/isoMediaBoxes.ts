@@ -5,7 +5,7 @@ const HEADER_BYTES = 8;
 const LARGE_HEADER_BYTES = 16;
 const MAX_BOX_COUNT = 64;
 
-export interface Box {
+interface Box {
   type: string;
   content: ByteReader;
 }
