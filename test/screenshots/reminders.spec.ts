@@ -56,3 +56,9 @@ captureScreen('reminders-place', {
   prepare: grantPermissions,
   act: (page) => page.getByRole('button', { name: /^Place:/ }).click(),
 });
+captureScreen('reminders-invalid', {
+  path: '/reminders/edit',
+  isPro: true,
+  height: 900,
+  act: (page) => page.getByRole('button', { name: 'Save reminder' }).click(),
+});

@@ -10,6 +10,7 @@ import {
   toLocationFormValues,
 } from '@/domain/locations/locationForm';
 import { parseCoordinates } from '@/domain/locations/parseCoordinates';
+import { getChangedFields } from '@/domain/records/getChangedFields';
 import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -17,8 +18,7 @@ import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
 import { useResolvedLocation } from '@/hooks/useResolvedLocation';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
-import { saveAndSelectLocation } from '@/store/locations/locationSelectionStore';
-import { updateRecord } from '@/store/records/editRecords';
+import { saveAndSelectLocation, updateSavedLocation } from '@/store/locations/locationSelectionStore';
 import type { GeoLocation } from '@/types/location';
 
 import { Button } from '../ui/Button';
@@ -35,6 +35,7 @@ interface LocationEditorProps {
 export function LocationEditor({ location, savedId }: LocationEditorProps) {
   const services = useServices();
   const deleteWithUndo = useDeleteWithUndo();
+  const [initialLocation] = useState(location);
   const { control, handleSubmit, setValue, formState } = useForm<LocationFormValues, unknown, GeoLocation>({
     resolver: standardSchemaResolver(locationFormSchema),
     defaultValues: toLocationFormValues(location),
@@ -48,14 +49,15 @@ export function LocationEditor({ location, savedId }: LocationEditorProps) {
   const [hasPickedTimeZone, setHasPickedTimeZone] = useState(false);
   const movedLocation = useResolvedLocation(coordinates);
   const suggestedTimeZone =
-    movedLocation && (isNearby(movedLocation, location) ? location : movedLocation).timeZone;
+    movedLocation && (isNearby(movedLocation, initialLocation) ? initialLocation : movedLocation).timeZone;
   useEffect(() => {
     if (suggestedTimeZone && !hasPickedTimeZone) setValue('timeZone', suggestedTimeZone);
   }, [hasPickedTimeZone, setValue, suggestedTimeZone]);
 
   const [save, isSaving] = useAsyncAction(() =>
     handleSubmit(async (editedLocation) => {
-      if (savedId) await updateRecord(services, 'locations', savedId, editedLocation);
+      if (savedId)
+        await updateSavedLocation(services, savedId, getChangedFields(initialLocation, editedLocation));
       else await saveAndSelectLocation(services, editedLocation);
       markSaved();
       goBack();

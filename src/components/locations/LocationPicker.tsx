@@ -8,10 +8,9 @@ import { normalizeSearchText, splitSearchTerms } from '@/domain/text/normalizeSe
 import { useCityIndex } from '@/hooks/useCityIndex';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
-import { spacing } from '@/theme/metrics';
 import type { GeoLocation, SavedLocation } from '@/types/location';
 
-import { AppText } from '../ui/AppText';
+import { Footnote } from '../ui/Footnote';
 import { ListGroup } from '../ui/ListGroup';
 import { useListProps } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
@@ -97,9 +96,7 @@ export function LocationPicker({
             onSelectCoordinates={(location) => onSelect(location, 'coordinates')}
           />
         ) : (
-          <AppText variant="secondary" style={styles.hint}>
-            {t('locations.search.hint')}
-          </AppText>
+          <Footnote>{t('locations.search.hint')}</Footnote>
         )}
       </KeyboardAwareScrollView>
     </View>
@@ -110,5 +107,4 @@ const styles = StyleSheet.create({
   picker: { flex: 1 },
   search: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: CARD_GAP },
   content: { gap: CARD_GAP },
-  hint: { marginHorizontal: spacing.xs },
 });

@@ -12,7 +12,7 @@ import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
 
 const STEP_MINUTES = 5;
-const PRESET_MINUTES = [10, 20, 30, 60, 90];
+const PRESET_MINUTES = [10, 20, 30, 60];
 
 /** Sets `minutesBefore` in steps of 5 minutes, or to a preset in one tap. */
 export function LeadTimeField({ value, onChange }: { value: number; onChange(minutesBefore: number): void }) {

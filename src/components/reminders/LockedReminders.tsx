@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { createReminderFormValues, reminderFormSchema } from '@/domain/reminders/reminderForm';
 import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { t } from '@/i18n';
 
 import { LockedFeature } from '../pro/LockedFeature';
 import { NextAlertCard } from './NextAlertCard';
@@ -15,7 +16,7 @@ export function LockedReminders() {
   );
   return (
     <LockedFeature feature="reminders" icon="notifications">
-      {rule && <NextAlertCard rule={rule} />}
+      {rule && <NextAlertCard label={t('reminders.next.lockedLabel')} rule={rule} />}
     </LockedFeature>
   );
 }

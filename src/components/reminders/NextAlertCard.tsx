@@ -24,12 +24,12 @@ function NextAlertTexts({ rule }: { rule: ReminderRule }) {
 }
 
 /** Previews when `rule` would next trigger. `rule` is undefined while the form is incomplete. */
-export function NextAlertCard({ rule }: { rule: ReminderRule | undefined }) {
+export function NextAlertCard({ label, rule }: { label: string; rule: ReminderRule | undefined }) {
   return (
     <Card style={styles.card}>
       <PhaseBadge phase={rule?.phase ?? 'golden'} isMuted={!rule} />
       <View accessible style={styles.texts}>
-        <AppText variant="label">{t('reminders.next.label')}</AppText>
+        <AppText variant="label">{label}</AppText>
         {rule ? (
           <NextAlertTexts rule={rule} />
         ) : (

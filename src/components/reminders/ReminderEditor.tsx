@@ -1,7 +1,8 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { getChangedFields } from '@/domain/records/getChangedFields';
 import { reminderFormSchema, type ReminderFormValues } from '@/domain/reminders/reminderForm';
 import type { ReminderRule } from '@/domain/reminders/reminderOccurrences';
 import { goBack } from '@/hooks/navigation';
@@ -37,6 +38,7 @@ export function ReminderEditor({ defaultValues, reminderId }: ReminderEditorProp
     mode: 'onChange',
   });
   const markSaved = useDiscardPrompt(formState.isDirty);
+  const [initialRule] = useState(() => reminderFormSchema.safeParse(defaultValues).data);
   const values = useWatch({ control });
   const previewRule = useMemo(() => reminderFormSchema.safeParse(values).data, [values]);
   const [openSettings] = useAsyncAction(() => services.systemSettings.open(), 'reminders.settingsFailed');
@@ -44,7 +46,13 @@ export function ReminderEditor({ defaultValues, reminderId }: ReminderEditorProp
   async function saveReminder(rule: ReminderRule): Promise<void> {
     // Saving turns a reminder on, as the preview of its next alert promises.
     const fields = { ...rule, enabled: true };
-    if (reminderId) await updateRecord(services, 'reminders', reminderId, fields);
+    if (reminderId)
+      await updateRecord(
+        services,
+        'reminders',
+        reminderId,
+        getChangedFields<typeof fields>(initialRule ?? {}, fields),
+      );
     else await addRecord(services, 'reminders', fields);
     markSaved();
     goBack();
@@ -82,7 +90,7 @@ export function ReminderEditor({ defaultValues, reminderId }: ReminderEditorProp
       }
       footer={<Button label={t('reminders.save')} isLoading={isSaving} onPress={save} />}
     >
-      <NextAlertCard rule={previewRule} />
+      <NextAlertCard label={t('reminders.next.label')} rule={previewRule} />
       <ReminderFields control={control} />
       <ExactAlarmNotice />
     </StackScreen>

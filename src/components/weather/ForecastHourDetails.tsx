@@ -40,6 +40,6 @@ export function ForecastHourDetails({ snapshot, timeText }: { snapshot: WeatherS
 
 const useStyles = createThemedStyles((colors) => ({
   panel: { gap: spacing.sm, padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.fill },
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, columnGap: spacing.lg },
   detail: { flexGrow: 1 },
 }));

@@ -6,7 +6,7 @@ const EARTH_RADIUS_KM = 6371;
 const KM_PER_LATITUDE_DEG = 111;
 const NEARBY_DISTANCE_KM = 5;
 
-/** Great-circle distance, by the haversine formula. */
+/** Returns the great-circle distance, by the haversine formula. */
 export function getDistanceKm(from: Coordinates, to: Coordinates): number {
   const haversine =
     Math.sin(((to.lat - from.lat) * RADIANS_PER_DEGREE) / 2) ** 2 +

@@ -1,7 +1,7 @@
 import type { Coordinates } from '@/types/common';
 
-export type CoordinatesError = 'format' | 'minutesRange' | 'latitudeRange' | 'longitudeRange';
-export type CoordinatesResult = { coordinates: Coordinates } | { error: CoordinatesError };
+type CoordinatesError = 'format' | 'minutesRange' | 'latitudeRange' | 'longitudeRange';
+type CoordinatesResult = { coordinates: Coordinates } | { error: CoordinatesError };
 
 interface Angle {
   degrees: number;

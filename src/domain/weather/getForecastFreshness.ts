@@ -5,7 +5,7 @@ const STALE_AGE_MS = 6 * HOUR_MS;
 const EXPIRY_AGE_MS = 48 * HOUR_MS;
 
 /** `fresh` is not fetched again, `aged` and `stale` are shown with their age, and `expired` is hidden. */
-export type ForecastFreshness = 'fresh' | 'aged' | 'stale' | 'expired';
+type ForecastFreshness = 'fresh' | 'aged' | 'stale' | 'expired';
 
 export function getForecastFreshness(fetchedAt: number, now: number): ForecastFreshness {
   // fetchedAt is later than now after the device clock was set back; that must not keep a forecast fresh.

@@ -3,7 +3,7 @@ export const locations = {
   choose: 'Choose a place',
   search: {
     placeholder: 'City or coordinates',
-    hint: 'Search works offline. For an exact spot, paste coordinates or a map link, such as 64.2559, -21.1299.',
+    hint: 'Search works offline. For an exact spot, paste a map link or coordinates such as 64.2559, -21.1299.',
     emptyTitle: 'No city found',
     emptyMessage: 'Try the nearest larger town, or paste the coordinates of your spot.',
     timeZone: 'Time zone: %{zone}',

@@ -31,11 +31,12 @@ export const reminders = {
   location: { label: 'Place', required: 'Choose a place.' },
   next: {
     label: 'Next alert',
+    lockedLabel: 'Next alert with Pro',
     today: 'Today at %{time}',
     tomorrow: 'Tomorrow at %{time}',
     onDate: '%{date} at %{time}',
     row: 'Next: %{time}',
-    rowSilent: '%{time} · Alerts off',
+    rowSilent: '%{time}\nAlerts off',
     zone: 'Times in %{zone}',
     never: 'This light doesn’t start here in the coming year.',
     incomplete: 'Choose a place and a day to see when it rings.',

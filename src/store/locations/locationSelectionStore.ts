@@ -5,7 +5,7 @@ import { type GeoLocation, type LocationSelection, locationSelectionSchema } fro
 
 import { createPersistedStore } from '../createPersistedStore';
 import { defineStore } from '../defineStore';
-import { addRecord, loadRecords } from '../records/editRecords';
+import { addRecord, loadRecords, updateRecord } from '../records/editRecords';
 
 export const getLocationSelectionStore = defineStore(({ storage }) =>
   createPersistedStore<LocationSelection>({
@@ -41,4 +41,16 @@ export async function saveAndSelectLocation(services: Services, location: GeoLoc
     savedLocations.find((candidate) => isSameLocation(candidate, location)) ??
     (await addRecord(services, 'locations', toGeoLocation(location)));
   await selectLocation(services, savedLocation, savedLocation.id);
+}
+
+/** Edits a saved location, and the selection's copy of it, which Home shows until the records are loaded. */
+export async function updateSavedLocation(
+  services: Services,
+  id: string,
+  changes: Partial<GeoLocation>,
+): Promise<void> {
+  const location = toGeoLocation(await updateRecord(services, 'locations', id, changes));
+  await getLocationSelectionStore(services)
+    .getState()
+    .update(({ savedLocationId }) => (savedLocationId === id ? { location } : {}));
 }
