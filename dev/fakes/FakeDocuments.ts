@@ -64,7 +64,9 @@ export class FakeDocuments implements Documents {
 
   async writeMediaFile(key: string, writeContent: WriteContent) {
     const file = await this.writeFile(writeContent);
-    this.mediaUrisByKey.set(key, `data:image/jpeg${BASE64_MARKER}${encodeBase64(file.getBytes())}`);
+    // A browser detects raster formats itself, but needs the type of the sample data's SVG drawings.
+    const mimeType = file.getText().startsWith('<svg') ? 'image/svg+xml' : 'image/jpeg';
+    this.mediaUrisByKey.set(key, `data:${mimeType}${BASE64_MARKER}${encodeBase64(file.getBytes())}`);
   }
 
   async getFreeBytes() {

@@ -26,7 +26,7 @@ interface ExportStatusScreenProps {
 function ReadyFile({ file, missingImageCount, unreadableCount }: ExportResult) {
   const heading = t(`dataTransfer.export.ready.${file.format}`);
   return (
-    <EmptyState icon="checkmark" title={heading} message={t('dataTransfer.export.readyMessage')}>
+    <EmptyState isCompact icon="checkmark" title={heading} message={t('dataTransfer.export.readyMessage')}>
       <ListGroup>
         <ListRow
           icon={FORMAT_ICONS[file.format]}

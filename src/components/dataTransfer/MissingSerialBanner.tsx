@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { hasSerialNumber } from '@/domain/backup/insurance/renderReportItem';
 import { formatGearName } from '@/domain/gear/gearNames';
@@ -11,8 +12,10 @@ import { Banner } from '../ui/Banner';
 /** Points out the `items` without a serial number, and opens the editor of one of them. */
 export function MissingSerialBanner({ items }: { items: readonly GearItem[] }) {
   const dialogs = useDialogs();
+  // Above the keyboard, the banner would cover the fields of a small phone.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const incompleteItems = items.filter((item) => !hasSerialNumber(item));
-  if (incompleteItems.length === 0) return null;
+  if (incompleteItems.length === 0 || isKeyboardVisible) return null;
 
   async function openEditor() {
     const choices = incompleteItems.map((item) => ({ value: item.id, label: formatGearName(item) }));
