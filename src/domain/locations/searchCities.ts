@@ -11,7 +11,7 @@ export function searchCities({ buckets }: CityIndex, query: string): City[] {
   if (queryWords === '') return [];
   const words = queryWords.split(' ');
   // The word being typed rules out the most candidates, so it is checked first.
-  const patterns = words.map((word) => ` ${word}`).reverse();
+  const [lastPattern = '', ...otherPatterns] = words.map((word) => ` ${word}`).reverse();
   // Every match is in the bucket of each word, except that of a single letter after the first word.
   const [candidates = []] = words
     .filter((word, index) => index === 0 || word.length > 1)
@@ -27,7 +27,8 @@ export function searchCities({ buckets }: CityIndex, query: string): City[] {
     else if (nameWords.startsWith(queryWords)) prefixMatches.push(city);
     else if (
       wordMatches.length < MAX_RESULT_COUNT &&
-      patterns.every((pattern) => allWords.includes(pattern))
+      allWords.includes(lastPattern) &&
+      otherPatterns.every((pattern) => allWords.includes(pattern))
     ) {
       wordMatches.push(city);
     }
