@@ -5,7 +5,7 @@ import { SyncError } from '@/domain/sync/SyncError';
 import type { RecordReference } from '@/types/collections';
 import type { EncodedVersion } from '@/types/sync';
 
-export interface UserDocument extends UserCounters {
+interface UserDocument extends UserCounters {
   syncEpoch: number;
   /** Record documents up to this revision belong to earlier epochs. */
   epochStartRevision: number;
@@ -19,7 +19,7 @@ export interface EntitlementDocument {
   recheckAt: number;
 }
 
-export interface PurchaseDocument {
+interface PurchaseDocument {
   uid: string;
 }
 

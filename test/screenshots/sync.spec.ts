@@ -34,7 +34,7 @@ captureScreen('sync-up-to-date', { ...proOptions, act: turnOnSync });
 captureScreen('sync-progress', {
   ...proOptions,
   records: { gear: Array.from({ length: 520 }, () => createGearFixture()) },
-  prepare({ services: { syncBackend } }) {
+  prepare: ({ services: { syncBackend } }) => {
     syncBackend.onRequest = () =>
       syncBackend.requestNames.length > 2 ? new Promise(() => undefined) : undefined;
   },
@@ -42,7 +42,7 @@ captureScreen('sync-progress', {
 });
 captureScreen('sync-offline', {
   ...proOptions,
-  prepare({ services }) {
+  prepare: ({ services }) => {
     services.connectivity.isOnline = false;
     services.syncBackend.failure = 'unreachable';
   },

@@ -112,15 +112,18 @@ it('keeps an edit from a clock that is a day behind', async () => {
   await expectConvergence({ tripod: 'slow clock' });
 });
 
-it.each([1, 36_500])('keeps a later offline edit over one from a clock %i days ahead', async (dayCount) => {
-  first.clock.advance(dayCount * DAY_MS);
-  await first.editGear('tripod', 'fast clock');
-  await first.sync();
-  second.clock.advance(SECOND_MS);
-  await second.editGear('tripod', 'later');
+it.each([1, 36_500])(
+  'keeps a later offline edit over one from a clock that is ahead (dayCount %i)',
+  async (dayCount) => {
+    first.clock.advance(dayCount * DAY_MS);
+    await first.editGear('tripod', 'fast clock');
+    await first.sync();
+    second.clock.advance(SECOND_MS);
+    await second.editGear('tripod', 'later');
 
-  await expectConvergence({ tripod: 'later' });
-});
+    await expectConvergence({ tripod: 'later' });
+  },
+);
 
 it('keeps an edit made while a version from a fast clock is being pulled', async () => {
   first.clock.advance(DAY_MS);

@@ -7,7 +7,7 @@ import { logStoreFailure } from './logStoreFailure';
 import { STORE_TIMEOUT_MS, type PurchaseVerifier, type VerifiedPurchase } from './PurchaseVerifier';
 import { verifySignedTransaction, type AppStoreTransaction } from './verifySignedTransaction';
 
-export interface AppStoreConfig {
+interface AppStoreConfig {
   bundleId: string;
   productId: string;
   rootCertificate: string;

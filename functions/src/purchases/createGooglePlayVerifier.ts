@@ -5,7 +5,7 @@ import { SyncError } from '@/domain/sync/SyncError';
 import { logStoreFailure } from './logStoreFailure';
 import { STORE_TIMEOUT_MS, type PurchaseVerifier, type VerifiedPurchase } from './PurchaseVerifier';
 
-export interface GooglePlayConfig {
+interface GooglePlayConfig {
   packageName: string;
   productId: string;
   apiOrigin: string;

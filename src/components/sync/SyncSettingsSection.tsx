@@ -1,14 +1,11 @@
-import { StyleSheet } from 'react-native';
-
 import { openProScreen } from '@/hooks/navigation';
 import { useIsPro } from '@/hooks/usePro';
 import { useSyncControls } from '@/hooks/useSyncControls';
 import { t } from '@/i18n';
-import { spacing } from '@/theme/metrics';
 
-import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
+import { Footnote } from '../ui/Footnote';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
@@ -75,13 +72,7 @@ export function SyncSettingsSection() {
           />
         )}
       </ListGroup>
-      {isPro && (
-        <AppText variant="secondary" style={styles.footnote}>
-          {t('sync.footnote')}
-        </AppText>
-      )}
+      {isPro && <Footnote>{t('sync.footnote')}</Footnote>}
     </>
   );
 }
-
-const styles = StyleSheet.create({ footnote: { marginHorizontal: spacing.xs } });

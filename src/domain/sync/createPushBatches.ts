@@ -4,7 +4,7 @@ import type { EncodedVersion } from '@/types/sync';
 import { MAX_BATCH_BYTES, MAX_BATCH_COUNT } from './limits';
 import { encodeVersion, findSizeProblem, getPayloadByteCount } from './versionEncoding';
 
-export interface PushBatch {
+interface PushBatch {
   /** Records first, then tombstones, so that a rejection's `index` applies to both arrays. */
   versions: RecordVersion[];
   encodedVersions: EncodedVersion[];

@@ -6,7 +6,7 @@ import { getLocalDate } from '../time/timeZone';
 import { MAX_DOCUMENT_COUNT, MAX_RECORD_BYTES } from './limits';
 import type { PauseCause, SyncProgress, SyncStatus } from './syncStatus';
 
-export type SyncSummary =
+type SyncSummary =
   | { state: 'upToDate'; detail: Message }
   | { state: 'syncing'; detail: Message; fraction?: number }
   | { state: 'paused'; detail: Message; queue: Message; action: 'tryAgain' | 'openPro' | null };

@@ -17,4 +17,4 @@ export const MAX_UPDATED_AT = Date.UTC(9999, 0);
 export const DELETE_TIMEOUT_S = 540;
 
 /** Pulled versions that a device validates within one frame. */
-export const DECODE_CHUNK_SIZE = 50;
+export const DECODE_CHUNK_SIZE = 40;

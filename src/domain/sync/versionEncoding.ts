@@ -5,7 +5,7 @@ import type { EncodedRecord, EncodedVersion, Rejection, Tombstone } from '@/type
 import { findRecordProblem } from '../records/findRecordProblem';
 import { MAX_RECORD_BYTES, MAX_UPDATED_AT } from './limits';
 
-export type VersionProblem = Omit<Rejection, 'index'>;
+type VersionProblem = Omit<Rejection, 'index'>;
 export type DecodeResult = { version: RecordVersion } | { problem: VersionProblem };
 
 export function encodeVersion({ collection, id, updatedAt, record }: RecordVersion): EncodedVersion {

@@ -1,7 +1,7 @@
 export const sync = {
   heading: 'Sync',
   toggle: 'Sync across devices',
-  toggleHint: 'Private to your purchase, with no account',
+  toggleHint: 'Private, with no account',
   lockedHint: 'The same gear and journal on every phone',
   proBadge: 'Pro',
   footnote:

@@ -1,12 +1,11 @@
-import type { RecordVersion } from '@/types/collections';
-
 import { decodeVersion, encodeVersion } from '../versionEncoding';
 import { createGearVersion } from './createGearVersion';
 
 const VERSION = createGearVersion('tripod', 100);
 
 it('keeps fields that the schema does not know', () => {
-  const version = { ...VERSION, record: { ...VERSION.record, colour: 'black' } } as RecordVersion;
+  const record = VERSION.record && { ...VERSION.record, colour: 'black' };
+  const version = { ...VERSION, record };
 
   expect(decodeVersion(encodeVersion(version))).toEqual({ version });
 });

@@ -7,6 +7,7 @@ import { grantPro } from '../../../../test/grantPro';
 import { deleteAllLocalData } from '../../deleteAllLocalData';
 import { applyPurchaseUpdate } from '../../entitlementStore';
 import { loadRecords } from '../../records/editRecords';
+import { getRecordDatabase } from '../../records/RecordDatabase';
 import { resetSync } from '../resetSync';
 import { getSyncEngine } from '../SyncEngine';
 import { loadSyncSettings } from '../syncSettingsStore';
@@ -133,6 +134,24 @@ describe('a run', () => {
     await getSyncEngine(services).run();
 
     expect(await loadRecords(services, 'gear')).toHaveLength(3);
+  });
+
+  it('keeps the files of a record that another device deleted, for its Undo', async () => {
+    const item = createGearFixture({ photos: ['front.jpg'] });
+    await seedRecords(services, { gear: [item] });
+    await turnOnAndRun();
+    const tombstone = { collection: 'gear', id: item.id, updatedAt: item.updatedAt + 1 } as const;
+    services.syncBackend.server.push(
+      { syncEpoch: 1, since: 0, records: [], tombstones: [tombstone] },
+      services.clock.now(),
+    );
+
+    await getSyncEngine(services).run();
+
+    expect(getRecordDatabase(services).getEntry(tombstone)).toMatchObject({
+      record: null,
+      retainedMediaKeys: ['front.jpg'],
+    });
   });
 
   it('only pulls after a refund', async () => {
