@@ -21,18 +21,23 @@ export function useLinkSelection(session: Session, field: keyof SessionLinks) {
     // Only the user's own changes are applied, so a link that sync delivered meanwhile stays.
     const addedIds = selectedIds.filter((id) => !originalIds.includes(id));
     const removedIds = originalIds.filter((id) => !selectedIds.includes(id));
-    if (addedIds.length + removedIds.length === 0) return;
-    await updateRecord(services, 'sessions', session.id, (latest) => {
-      const reduced = { ...latest, [field]: latest[field].filter((id) => !removedIds.includes(id)) };
-      return field === 'photoIds'
-        ? addLinks(reduced, resolveIds(addedIds, photosById), [])
-        : addLinks(reduced, [], addedIds);
-    });
+    if (addedIds.length + removedIds.length > 0) {
+      await updateRecord(services, 'sessions', session.id, (latest) => {
+        const reduced = { ...latest, [field]: latest[field].filter((id) => !removedIds.includes(id)) };
+        return field === 'photoIds'
+          ? addLinks(reduced, resolveIds(addedIds, photosById), [])
+          : addLinks(reduced, [], addedIds);
+      });
+    }
+    setOriginalIds(selectedIds);
   });
 
   function openPicker() {
-    setOriginalIds(session[field]);
-    setSelectedIds(session[field]);
+    // The two differ after a failed save, and the picker then reopens with the user's selection.
+    if (selectedIds === originalIds) {
+      setOriginalIds(session[field]);
+      setSelectedIds(session[field]);
+    }
     setIsOpen(true);
   }
 

@@ -41,8 +41,15 @@ export interface SessionFormOptions {
   automaticLocation?: GeoLocation | null;
 }
 
+/** A place that was saved without a position can only have been typed. */
+function hasTypedPlace({ getFieldState, formState: { defaultValues } }: SessionForm): boolean {
+  return getFieldState('placeLabel').isDirty || (!!defaultValues?.placeLabel && !defaultValues.coordinates);
+}
+
+/** Keeps a place name that the user typed. */
 export function setFormLocation(form: SessionForm, location: GeoLocation): void {
-  const values = applyLocation(form.getValues(), location);
+  const typedLabel = hasTypedPlace(form) ? form.getValues('placeLabel') : '';
+  const values = applyLocation(form.getValues(), { ...location, label: typedLabel || location.label });
   for (const name of ['placeLabel', 'coordinates', 'timeZone', 'date', 'time'] as const) {
     form.setValue(name, values[name]);
   }
@@ -89,10 +96,8 @@ function useEditTracking(
 
   useEffect(() => {
     if (!automaticLocation || !form.getValues('isPlaceAutomatic')) return;
-    const { placeLabel } = form.getValues();
-    const hasTypedLabel = placeLabel !== uneditedValuesRef.current.placeLabel;
     uneditedValuesRef.current = applyLocation(uneditedValuesRef.current, automaticLocation);
-    setFormLocation(form, hasTypedLabel ? { ...automaticLocation, label: placeLabel } : automaticLocation);
+    setFormLocation(form, automaticLocation);
   }, [automaticLocation, form]);
 
   return hasEdits;

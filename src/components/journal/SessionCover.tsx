@@ -25,6 +25,6 @@ export function SessionCover({ session, isLarge, style }: SessionCoverProps) {
   );
   const photo = useRecordState('photos', ({ photos }) => selectCoverPhoto(resolveIds(photoIds, photos.byId)));
   const uri = useMediaUri(isLarge ? photo?.uri : photo?.thumbnailKey);
-  if (uri === null && !isLoading) return <SessionSky session={session} style={style} />;
+  if (uri === null && !isLoading) return <SessionSky session={session} isLarge={isLarge} style={style} />;
   return <ImageFrame uri={uri ?? undefined} style={style} />;
 }

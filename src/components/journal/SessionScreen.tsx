@@ -24,6 +24,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen } from '../ui/Screen';
+import { SectionLabel } from '../ui/SectionLabel';
 import { RatingCard } from './RatingCard';
 import { SessionCover } from './SessionCover';
 import { SessionLightCard } from './SessionLightCard';
@@ -87,6 +88,8 @@ export function SessionScreen({ session }: { session: Session }) {
           <AppText selectable>{notes}</AppText>
         </Card>
       )}
+      <SessionPhotos session={session} />
+      <SectionLabel>{t('journal.detail.conditions')}</SectionLabel>
       <SessionLightCard session={session} />
       {weather && (
         <Card label={t('journal.weather.label')}>
@@ -96,7 +99,6 @@ export function SessionScreen({ session }: { session: Session }) {
           />
         </Card>
       )}
-      <SessionPhotos session={session} />
       <SessionSheets session={session} />
       <SessionGear session={session} />
       <Button variant="plainDanger" label={t('journal.detail.delete')} onPress={deleteAndLeave} />

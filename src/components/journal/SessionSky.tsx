@@ -34,15 +34,21 @@ function getSunY(elevationDeg: number): number {
   return HORIZON_Y - (HORIZON_Y - ZENITH_Y) * Math.sqrt(Math.max(elevationDeg, 0) / 90);
 }
 
+interface SessionSkyProps {
+  session: Session;
+  isLarge?: boolean;
+  style: StyleProp<ViewStyle>;
+}
+
 /** The cover of a session without a photo: the sky at its time and position, or else its genre. */
-export function SessionSky({ session, style }: { session: Session; style: StyleProp<ViewStyle> }) {
+export function SessionSky({ session, isLarge, style }: SessionSkyProps) {
   const styles = useStyles();
   const theme = useTheme();
   const coordinates = getCoordinates(session.place);
   if (!coordinates) {
     return (
       <View style={[styles.genreTile, style]}>
-        <Icon name={SUBJECT_ICONS[session.genre]} size={28} color="accentText" />
+        <Icon name={SUBJECT_ICONS[session.genre]} size={isLarge ? 64 : 28} color="accentText" />
       </View>
     );
   }

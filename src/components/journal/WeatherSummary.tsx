@@ -27,6 +27,17 @@ export function WeatherSummary({ weather, isSunUp }: { weather: WeatherSnapshot;
     { name: 'wind', text: windKmh !== null && formatSpeed(windKmh, distanceUnit) },
     { name: 'visibility', text: visibilityKm !== null && formatDistance(visibilityKm, distanceUnit) },
   ] as const;
+
+  function renderReading({ name, text }: (typeof readings)[number]) {
+    if (!text) return null;
+    return (
+      <View key={name} accessible style={styles.reading}>
+        <AppText variant="secondary">{t(`journal.weather.${name}`)}</AppText>
+        <AppText variant="bodyStrong">{text}</AppText>
+      </View>
+    );
+  }
+
   return (
     <>
       {headline !== '' && (
@@ -37,17 +48,7 @@ export function WeatherSummary({ weather, isSunUp }: { weather: WeatherSnapshot;
           </AppText>
         </View>
       )}
-      <View style={styles.readings}>
-        {readings.map(
-          ({ name, text }) =>
-            text && (
-              <View key={name} accessible style={styles.reading}>
-                <AppText variant="secondary">{t(`journal.weather.${name}`)}</AppText>
-                <AppText variant="bodyStrong">{text}</AppText>
-              </View>
-            ),
-        )}
-      </View>
+      <View style={styles.readings}>{readings.map(renderReading)}</View>
     </>
   );
 }
@@ -55,6 +56,6 @@ export function WeatherSummary({ weather, isSunUp }: { weather: WeatherSnapshot;
 const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   headlineText: { flex: 1 },
-  readings: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md, rowGap: spacing.sm },
-  reading: { flexGrow: 1 },
+  readings: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
+  reading: { width: '50%' },
 });

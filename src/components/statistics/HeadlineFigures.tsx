@@ -11,7 +11,9 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { formatPercentage } from './formatPercentage';
 
-/** A longer figure does not fit half of a narrow screen at full size. */
+/** The cards stack on a screen that cannot give each this width. */
+const MIN_CARD_WIDTH = 156;
+/** A longer figure does not fit `MIN_CARD_WIDTH` at full size. */
 const MAX_LARGE_FIGURE_LENGTH = 5;
 
 interface FigureCardProps {
@@ -77,7 +79,7 @@ export function HeadlineFigures({ statistics }: { statistics: Statistics }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: CARD_GAP },
-  column: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
+  column: { flexGrow: 1, flexBasis: MIN_CARD_WIDTH },
   card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxs },
 });

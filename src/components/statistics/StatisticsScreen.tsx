@@ -1,7 +1,11 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { STATISTICS_PERIODS, type StatisticsPeriod } from '@/domain/journal/computeStatistics';
+import {
+  STATISTICS_PERIODS,
+  type Statistics,
+  type StatisticsPeriod,
+} from '@/domain/journal/computeStatistics';
 import { openSessionEditor } from '@/hooks/sessionRoutes';
 import { useIsPro } from '@/hooks/usePro';
 import { useRecordState } from '@/hooks/useRecords';
@@ -21,6 +25,33 @@ import { MonthsCard } from './MonthsCard';
 
 const COLLECTIONS = ['sessions', 'photos', 'gear'] as const;
 
+function openImport(): void {
+  router.navigate('/import');
+}
+
+function PhotoCharts({ statistics }: { statistics: Statistics }) {
+  if (statistics.photoCount === 0) {
+    return (
+      <EmptyState
+        isCompact
+        icon="images-outline"
+        title={t('statistics.empty.photosTitle')}
+        message={t('statistics.empty.photosMessage')}
+      >
+        <Button label={t('journal.photos.import')} onPress={openImport} />
+      </EmptyState>
+    );
+  }
+  return (
+    <>
+      <DistributionCard name="iso" bins={statistics.isoBins} />
+      <LensPhotosCard statistics={statistics} />
+      <FocalLengthCard statistics={statistics} />
+      <LensKeepersCard statistics={statistics} />
+    </>
+  );
+}
+
 function StatisticsContent() {
   const [period, setPeriod] = useState<StatisticsPeriod>('twelveMonths');
   const statistics = useStatistics(period);
@@ -36,11 +67,7 @@ function StatisticsContent() {
         message={t('statistics.empty.message')}
       >
         <Button label={t('journal.empty.create')} onPress={() => openSessionEditor()} />
-        <Button
-          variant="secondary"
-          label={t('journal.photos.import')}
-          onPress={() => router.navigate('/import')}
-        />
+        <Button variant="secondary" label={t('journal.photos.import')} onPress={openImport} />
       </EmptyState>
     );
   }
@@ -65,10 +92,7 @@ function StatisticsContent() {
         <>
           <HeadlineFigures statistics={statistics} />
           <MonthsCard months={statistics.months} />
-          <DistributionCard name="iso" bins={statistics.isoBins} />
-          <LensPhotosCard statistics={statistics} />
-          <FocalLengthCard statistics={statistics} />
-          <LensKeepersCard statistics={statistics} />
+          <PhotoCharts statistics={statistics} />
         </>
       )}
     </>

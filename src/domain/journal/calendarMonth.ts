@@ -11,6 +11,11 @@ export interface DateRange {
 
 export const MONTHS_PER_YEAR = 12;
 
+/** `monthIndex` 0 is January. */
+export function createMonth(year: number, monthIndex: number): CalendarMonth {
+  return `${year}-${monthIndex < 9 ? '0' : ''}${monthIndex + 1}`;
+}
+
 export function getMonth(date: CalendarDate): CalendarMonth {
   return date.slice(0, 'YYYY-MM'.length);
 }
@@ -21,8 +26,7 @@ export function getYear(month: CalendarMonth): string {
 
 export function addMonths(month: CalendarMonth, monthCount: number): CalendarMonth {
   const monthIndex = Number(getYear(month)) * MONTHS_PER_YEAR + Number(month.slice(-2)) - 1 + monthCount;
-  const monthNumber = (monthIndex % MONTHS_PER_YEAR) + 1;
-  return `${Math.floor(monthIndex / MONTHS_PER_YEAR)}-${String(monthNumber).padStart(2, '0')}`;
+  return createMonth(Math.floor(monthIndex / MONTHS_PER_YEAR), monthIndex % MONTHS_PER_YEAR);
 }
 
 /** Returns every month from `firstMonth` to `lastMonth`, both included. */

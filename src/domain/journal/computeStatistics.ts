@@ -23,7 +23,7 @@ const MIN_KEEPER_RATING = 4;
 const ISO_BINS = [100, 200, 400, 800, 1600, 3200, 6400];
 const FOCAL_LENGTH_BINS_MM = [16, 24, 35, 50, 85, 135, 200, 400];
 
-export interface PhotoCounts {
+interface PhotoCounts {
   photoCount: number;
   ratedCount: number;
   keeperCount: number;
@@ -122,15 +122,19 @@ function countPhotos(
   const focalLengthHistogram = createHistogram(FOCAL_LENGTH_BINS_MM);
   for (const { rating, iso, focalMm, focal35Mm, gearIds } of photos) {
     countPhoto(totals, rating);
-    let cropFactor: number | undefined;
-    for (const gearId of gearIds) {
+    let equivalentMm = focal35Mm;
+    // An indexed loop, because the interpreter allocates an iterator for each for-of.
+    for (let index = 0; index < gearIds.length; index += 1) {
+      const gearId = gearIds[index] as string;
       const usage = usages.get(gearId);
       if (usage) countPhoto(usage, rating);
-      cropFactor ??= cropFactors.get(gearId);
+      if (equivalentMm === null && focalMm !== null) {
+        const cropFactor = cropFactors.get(gearId);
+        if (cropFactor) equivalentMm = focalMm * cropFactor;
+      }
     }
     if (iso !== null) isoHistogram.add(iso);
-    if (focal35Mm !== null) focalLengthHistogram.add(focal35Mm);
-    else if (focalMm !== null && cropFactor) focalLengthHistogram.add(focalMm * cropFactor);
+    if (equivalentMm !== null) focalLengthHistogram.add(equivalentMm);
   }
   return { ...totals, isoBins: isoHistogram.bins, focalLengthBins: focalLengthHistogram.bins };
 }

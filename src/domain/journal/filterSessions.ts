@@ -38,7 +38,9 @@ function createTermPredicate(term: string, inventory: readonly GearItem[]): (ent
   const gearIds = new Set(inventory.filter((item) => containsTerm(formatGearName(item))).map(({ id }) => id));
   const isMatchingGear = (gearId: string) => gearIds.has(gearId);
   return ({ searchText, session }) =>
-    searchText.includes(term) || genres.includes(session.genre) || session.gearIds.some(isMatchingGear);
+    (gearIds.size > 0 && session.gearIds.some(isMatchingGear)) ||
+    (genres.length > 0 && genres.includes(session.genre)) ||
+    searchText.includes(term);
 }
 
 /** Keeps the order of `entries`. */

@@ -1,13 +1,15 @@
 import type { Session } from '@/types/session';
 
-import { getUtcDate, getUtcMidnight, type CalendarDate } from '../time/calendarDate';
-import { DAY_MS } from '../time/durations';
+import { getUtcMidnight, type CalendarDate } from '../time/calendarDate';
+import { DAY_MS, HOUR_MS } from '../time/durations';
 import { getLocalDate, resolveTimeZone } from '../time/timeZone';
-import { getMonth, type CalendarMonth, type DateRange } from './calendarMonth';
+import { createMonth, getMonth, type CalendarMonth, type DateRange } from './calendarMonth';
 
-/** On these UTC days of a month, every time zone is in that month. */
-const FIRST_INNER_DAY = 2;
-const LAST_INNER_DAY = 27;
+/** No zone is or was further from UTC, local mean times included. */
+const MAX_UTC_OFFSET_MS = 16 * HOUR_MS;
+
+/** An unchanged record keeps its identity. */
+const monthsBySession = new WeakMap<Session, CalendarMonth>();
 
 /** Returns a zone that this device supports; a synced session can name one that it does not. */
 export function getSessionTimeZone({ timeZone, place }: Session): string {
@@ -19,11 +21,23 @@ export function getSessionDate(session: Session): CalendarDate {
   return getLocalDate(session.startAt, getSessionTimeZone(session));
 }
 
-/** Returns the month of `getSessionDate`. A zone lookup is a native call, so only boundary days make one. */
+/** A zone lookup is a native call, so only a time near the end of a month makes one. */
+function computeSessionMonth(session: Session): CalendarMonth {
+  const earliest = new Date(session.startAt - MAX_UTC_OFFSET_MS);
+  const latest = new Date(session.startAt + MAX_UTC_OFFSET_MS);
+  const monthIndex = earliest.getUTCMonth();
+  if (monthIndex !== latest.getUTCMonth()) return getMonth(getSessionDate(session));
+  return createMonth(earliest.getUTCFullYear(), monthIndex);
+}
+
+/** Returns the month of `getSessionDate`. */
 export function getSessionMonth(session: Session): CalendarMonth {
-  const utcDate = getUtcDate(session.startAt);
-  const utcDay = Number(utcDate.slice(-2));
-  return getMonth(utcDay >= FIRST_INNER_DAY && utcDay <= LAST_INNER_DAY ? utcDate : getSessionDate(session));
+  let month = monthsBySession.get(session);
+  if (month === undefined) {
+    month = computeSessionMonth(session);
+    monthsBySession.set(session, month);
+  }
+  return month;
 }
 
 /** Returns a test of whether `getSessionDate` is in the range. It looks up a zone only near either end. */

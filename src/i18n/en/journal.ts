@@ -64,7 +64,7 @@ export const journal = {
     notes: 'Notes',
     notesPlaceholder: 'What worked, and what to try next time',
     limitReached: 'Your %{limit} free sessions are in use. Saving another needs Pro.',
-    invalid: 'Check the fields marked in red.',
+    invalid: 'Correct the marked fields, then save.',
   },
   gear: {
     label: 'Gear',
@@ -88,13 +88,13 @@ export const journal = {
     visibility: 'Visibility',
   },
   light: {
-    label: 'The light',
+    label: 'Light',
     aboveHorizon: '%{degrees}° high, bearing %{bearing}',
     belowHorizon: '%{degrees}° below the horizon',
     onHorizon: 'on the horizon, bearing %{bearing}',
     sun: 'Sun %{position}',
     moon: 'Moon %{position}',
-    noPosition: 'Add a position to see where the sun and Moon were.',
+    noPosition: 'A position shows the sun and Moon.',
     addPosition: 'Add position',
   },
   photos: {
@@ -109,7 +109,7 @@ export const journal = {
     label: 'Settings sheets',
     choose: 'Choose sheets',
   },
-  detail: { title: 'Session', edit: 'Edit session', delete: 'Delete session' },
+  detail: { title: 'Session', conditions: 'Conditions', edit: 'Edit session', delete: 'Delete session' },
   attach: {
     title: 'Attach to session',
     create: 'New session',

@@ -6,6 +6,8 @@ export const statistics = {
     message: 'Log a session or import some photos, and your habits appear here.',
     periodTitle: 'Nothing in these months',
     periodMessage: 'Your sessions and photos are from another time.',
+    photosTitle: 'Photos tell the rest',
+    photosMessage: 'Import some from this period to see your ISO, focal lengths and best lenses.',
     showAllTime: 'Show all time',
   },
   keeperRate: {
@@ -28,7 +30,7 @@ export const statistics = {
   iso: {
     label: 'ISO distribution',
     bin: 'ISO %{value}',
-    hint: 'Import photos to see which ISO you use most.',
+    hint: 'These photos record no ISO. Import originals from your camera to see it.',
   },
   focalLength: {
     label: 'Focal lengths',

@@ -5,6 +5,7 @@ import { loadRecords, updateRecord } from '@/store/records/editRecords';
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/createFakeServices';
 import {
   createLensFixture,
+  createLocationFixture,
   createPhotoFixture,
   createSessionFixture,
   createSheetFixture,
@@ -170,6 +171,26 @@ describe('a new session', () => {
 });
 
 describe('an edit', () => {
+  test.each([
+    ['replaces the name of the previous position', session.place, 'Kyoto'],
+    ['keeps a typed place', { label: 'The bamboo grove' }, 'The bamboo grove'],
+  ])('with a picked position %s', async (_name, place, expectedLabel) => {
+    const locations = [
+      createLocationFixture({ label: 'Kyoto', lat: 35, lon: 135.8, timeZone: 'Asia/Tokyo' }),
+    ];
+    const { services } = await renderApp(EDIT_URL, {
+      records: { locations, sessions: [{ ...session, place }] },
+    });
+    await press(/^Position:/);
+    await press(/^Kyoto/);
+    await press('Save');
+
+    expect(await loadLatestSession(services)).toMatchObject({
+      timeZone: 'Asia/Tokyo',
+      place: { label: expectedLabel, lat: 35 },
+    });
+  });
+
   test('keeps a change that arrived while the editor was open', async () => {
     const { services } = await renderApp(EDIT_URL, { records: { sessions: [session] } });
     await typeText('Title', 'Renamed');

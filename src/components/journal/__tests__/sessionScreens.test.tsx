@@ -148,6 +148,18 @@ describe('detail', () => {
     expect(await loadRecords(services, 'sessions')).toMatchObject([{ sheetIds: [sheet.id] }]);
   });
 
+  test('keeps the chosen sheet after a failed save', async () => {
+    const { services } = await renderApp(`/sessions/${cliffs.id}`, { records });
+    services.storage.remainingWriteCount = 0;
+    services.logError = jest.fn();
+    await press('Choose sheets');
+    await press(/Harbour at noon/, 'checkbox');
+    await press('Done');
+    await press('Choose sheets');
+
+    expect(screen.getByRole('checkbox', { name: /Harbour at noon/ })).toBeChecked();
+  });
+
   test('unlinks a deselected photo', async () => {
     const sessions = [{ ...cliffs, photoIds: [photo.id] }];
     const { services } = await renderApp(`/sessions/${cliffs.id}`, { records: { ...records, sessions } });

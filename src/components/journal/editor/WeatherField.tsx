@@ -1,4 +1,5 @@
 import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { isSunUp } from '@/domain/journal/sessionLight';
 import { createWeatherValues } from '@/domain/journal/weatherForm';
@@ -12,6 +13,7 @@ import { useDialogs } from '@/hooks/useDialogs';
 import { useServices } from '@/hooks/useServices';
 import type { FormForecast, SessionForm } from '@/hooks/useSessionForm';
 import { t } from '@/i18n';
+import { spacing } from '@/theme/metrics';
 import type { WeatherSnapshot } from '@/types/weather';
 
 import { AppText } from '../../ui/AppText';
@@ -111,7 +113,7 @@ export function WeatherField({ form, forecast, storedWeather }: WeatherFieldProp
   }
 
   return (
-    <Card label={t('journal.weather.label')}>
+    <Card label={t('journal.weather.label')} style={styles.card}>
       {renderContent()}
       {(source !== 'typed' || offersForecast) && (
         <ButtonRow>
@@ -136,3 +138,5 @@ export function WeatherField({ form, forecast, storedWeather }: WeatherFieldProp
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { gap: spacing.md } });

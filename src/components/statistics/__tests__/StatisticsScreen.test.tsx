@@ -79,7 +79,7 @@ test('a lens without sessions opens its photos in the gallery', async () => {
 test('says what to add when there are no photos', async () => {
   await renderStatistics({ sessions });
 
-  expect(screen.getByText('Rate some photos to see it')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Import photos' })).toBeVisible();
   expect(screen.queryByText(/NaN|Infinity/)).toBeNull();
 });
 
