@@ -1,7 +1,7 @@
 import type { Theme } from './themes';
 
 /** Colours of Home's sky, each `#RRGGBB`. Text is drawn only over `zenith` to `middle`, and over `ground`. */
-export interface SkyGradient {
+interface SkyGradient {
   zenith: string;
   middle: string;
   horizon: string;

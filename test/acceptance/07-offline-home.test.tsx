@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { HOUR_MS } from '@/domain/time/durations';
 
@@ -12,7 +12,7 @@ it('shows the sun times and labels a forecast cached 3 hours ago "3 h old" in ai
   await screen.findByText(/^Weather data by/);
 
   services.clock.advance(3 * HOUR_MS);
-  services.connectivity.setOnline(false);
+  await act(async () => services.connectivity.setOnline(false));
   await restartApp(services, '/');
 
   expect(await screen.findByText('3 h old')).toBeOnTheScreen();

@@ -81,7 +81,7 @@ captureScreen('home-long-name-12-hour', {
   }),
   preferences: { uses24HourClock: false },
   height: FULL_HEIGHT,
-  act: setClock('2027-05-28T11:00Z'),
+  act: setClock('2027-05-10T10:30Z'),
 });
 captureScreen('home-no-location', {
   path: '/',

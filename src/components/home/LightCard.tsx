@@ -17,7 +17,8 @@ import {
 } from './describeLightTable';
 
 /** Below this window width, divided by the font scale, each row's name moves above its times. */
-const MIN_THREE_COLUMN_WIDTHS = { clock24Hour: 350, clock12Hour: 420 };
+const MIN_THREE_COLUMN_WIDTH = 350;
+const DOT_SIZE = 10;
 
 const DOT_COLORS = { blue: 'blueHour', golden: 'goldenHour', sun: 'sunrise', night: 'darkness' } as const;
 
@@ -25,34 +26,33 @@ function formatCell({ text, notes }: LightCell): string {
   return [text, ...notes].join(', ');
 }
 
-function TimeCell({ cell, isUpcoming }: { cell: LightCell; isUpcoming: boolean }) {
-  return (
-    <View style={styles.cell}>
-      <AppText
-        variant={isUpcoming ? 'calloutStrong' : 'callout'}
-        color={isUpcoming ? 'text' : 'textSecondary'}
-        align="right"
-      >
-        {cell.text}
-      </AppText>
-      {cell.notes.map((note) => (
-        <AppText key={note} variant="caption" align="right">
-          {note}
-        </AppText>
-      ))}
-    </View>
-  );
-}
-
 /** Blue hour, golden hour, sun and darkness, by morning and evening. Today's past times are dimmed. */
 export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }) {
   const palette = getSkyPalette(useTheme());
   const timeFormat = useTimeFormat(location.timeZone);
   const { width, fontScale } = useWindowDimensions();
-  const minWidth = MIN_THREE_COLUMN_WIDTHS[timeFormat.uses24HourClock ? 'clock24Hour' : 'clock12Hour'];
-  const nameStyle = width / fontScale < minWidth ? styles.stackedName : styles.inlineName;
+  const layout = width / fontScale < MIN_THREE_COLUMN_WIDTH ? stackedLayout : columnLayout;
   const footnote = describeLightFootnote(day.sun);
-  const isUpcoming = ({ endTime }: LightCell) => endTime !== null && (!isToday || endTime > now);
+
+  function renderCell({ text, notes, endTime }: LightCell) {
+    const isUpcoming = endTime !== null && (!isToday || endTime > now);
+    return (
+      <View style={styles.cell}>
+        <AppText
+          variant={isUpcoming ? 'calloutStrong' : 'callout'}
+          color={isUpcoming ? 'text' : 'textSecondary'}
+          style={layout.cellText}
+        >
+          {text}
+        </AppText>
+        {notes.map((note) => (
+          <AppText key={note} variant="caption" style={layout.cellText}>
+            {note}
+          </AppText>
+        ))}
+      </View>
+    );
+  }
 
   function renderRow({ type, name, morning, evening }: LightRow) {
     const label = t('home.light.rowLabel', {
@@ -61,29 +61,35 @@ export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }
       evening: formatCell(evening),
     });
     return (
-      <View key={type} accessible aria-label={label} style={[styles.row, styles.dataRow]}>
-        <View style={[styles.name, nameStyle]}>
+      <View key={type} accessible aria-label={label} style={[layout.row, styles.dataRow]}>
+        <View style={[styles.name, layout.name]}>
           <View style={[styles.dot, { backgroundColor: palette[DOT_COLORS[type]] }]} />
-          <AppText variant="calloutStrong">{name}</AppText>
+          <AppText variant="calloutStrong" style={styles.cell}>
+            {name}
+          </AppText>
         </View>
-        <TimeCell cell={morning} isUpcoming={isUpcoming(morning)} />
-        <TimeCell cell={evening} isUpcoming={isUpcoming(evening)} />
+        <View style={layout.cells}>
+          {renderCell(morning)}
+          {renderCell(evening)}
+        </View>
       </View>
     );
   }
 
   return (
     <Card>
-      <View style={styles.row}>
-        <AppText variant="label" role="heading" style={nameStyle}>
+      <View style={layout.row}>
+        <AppText variant="label" role="heading" style={layout.name}>
           {t('home.light.title')}
         </AppText>
-        <AppText variant="label" align="right" style={styles.cell}>
-          {t('home.light.morning')}
-        </AppText>
-        <AppText variant="label" align="right" style={styles.cell}>
-          {t('home.light.evening')}
-        </AppText>
+        <View style={layout.cells}>
+          <AppText variant="label" style={[styles.cell, layout.cellText]}>
+            {t('home.light.morning')}
+          </AppText>
+          <AppText variant="label" style={[styles.cell, layout.cellText]}>
+            {t('home.light.evening')}
+          </AppText>
+        </View>
       </View>
       {describeLightRows(day.sun, timeFormat).map(renderRow)}
       {footnote !== null && <AppText variant="secondary">{footnote}</AppText>}
@@ -92,11 +98,22 @@ export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start' },
   dataRow: { paddingTop: 6 },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  inlineName: { width: '34%' },
-  stackedName: { width: '100%' },
-  dot: { width: 10, height: 10, borderRadius: radius.pill },
+  dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
   cell: { flex: 1 },
+});
+
+const columnLayout = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  name: { width: '35%' },
+  cells: { flex: 1, flexDirection: 'row' },
+  cellText: { textAlign: 'right' },
+});
+
+const stackedLayout = StyleSheet.create({
+  row: { gap: spacing.xs },
+  name: { width: '100%' },
+  cells: { flexDirection: 'row', gap: spacing.sm, paddingLeft: DOT_SIZE + spacing.sm },
+  cellText: { textAlign: 'left' },
 });

@@ -3,9 +3,9 @@ import type { SolarPhase } from '@/types/assistant';
 import { MINUTE_MS } from '../time/durations';
 import type { LightPeriod } from './lightPeriods';
 
-export type CountdownPhase = Extract<SolarPhase, 'golden' | 'blue' | 'night'>;
+type CountdownPhase = Extract<SolarPhase, 'golden' | 'blue' | 'night'>;
 
-export interface LightCountdown {
+interface LightCountdown {
   period: LightPeriod & { phase: CountdownPhase };
   /** Whether the countdown runs to the end of `period` instead of its start. */
   isInProgress: boolean;

@@ -15,7 +15,7 @@ const PHASE_NAME_RANGES = [
   { endDeg: 348, name: 'waningCrescent' },
 ] as const;
 
-export interface MoonState {
+interface MoonState {
   /** Ecliptic longitude of the Moon minus that of the sun: 0 is new, 90 first quarter, 180 full. */
   phaseDeg: number;
   /** Lit fraction of the disc, from 0 to 1. */

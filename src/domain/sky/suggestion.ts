@@ -13,7 +13,7 @@ const MIN_REMAINING_MS = 5 * MINUTE_MS;
 
 /** A long opportunity is judged by its beginning. */
 const MAX_JUDGED_DURATION_MS = 2 * HOUR_MS;
-const SCORE_PENALTY_PER_HOUR = 1.5;
+const SCORE_PENALTY_PER_HOUR = 2.5;
 
 /** With a lower sun, sunset settings would underexpose, and the adjoining blue hour is suggested instead. */
 const MIN_GOLDEN_ELEVATION_DEG = -1.5;

@@ -5,7 +5,7 @@ import { getUtcOffsetMs, isTimeZoneSupported } from './utcOffset';
 
 const LONGITUDE_DEG_PER_HOUR = 15;
 
-export interface LocalDateTime {
+interface LocalDateTime {
   date: CalendarDate;
   hour: number;
   minute: number;
