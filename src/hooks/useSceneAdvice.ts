@@ -43,7 +43,8 @@ export function useSceneAdvice(analysis: SceneAnalysis) {
     decidedLabel,
     /** The subject that `advice` is for. */
     label,
-    chosenLabel,
+    /** Undefined unless `decidedLabel` was detected. */
+    confidence: detectedLabel && !chosenLabel ? topCandidate?.confidence : undefined,
     chosenLight,
     inputs,
     advice: inputs && computeAdvice({ ...inputs, body, lens, ownedNdStops, distanceUnit }),

@@ -72,6 +72,15 @@ captureScreen('scene-result', {
     await page.getByText(/^Pet · \d+%$/).waitFor();
   },
 });
+captureScreen('scene-in-gallery', {
+  ...options,
+  async act(page) {
+    await analyzePhoto(page, PUPPY_URL, { shutterS: 1 / 125 });
+    await page.getByRole('button', { name: 'Add to gallery' }).click();
+    await page.getByRole('button', { name: 'View in gallery' }).click();
+    await page.getByRole('button', { name: 'Delete photo' }).waitFor();
+  },
+});
 captureScreen('scene-unsure', {
   ...options,
   act: (page) => analyzePhoto(page, LANDSCAPE_URL, { shutterS: 1 / 60 }),

@@ -12,6 +12,7 @@ import { t } from '@/i18n';
 import { updateRecord } from '@/store/records/editRecords';
 import type { Photo } from '@/types/photo';
 
+import { PhotoSceneCard } from '../scene/PhotoSceneCard';
 import { Banner } from '../ui/Banner';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen } from '../ui/Screen';
@@ -91,6 +92,7 @@ export function PhotoDetail({ photo, listParams }: { photo: Photo; listParams: P
       )}
       <PhotoExposure photo={photo} />
       <GearBanner suggestions={suggestions} />
+      <PhotoSceneCard photo={photo} />
       <PhotoFields photo={photo} gearNames={gearNames} />
       <SheetButton photo={photo} cameraName={gearNames.body} variant="secondary" />
       <LinkedGear photo={photo} />

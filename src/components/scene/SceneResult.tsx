@@ -11,11 +11,13 @@ import { TipList } from '../assistant/TipList';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
 import { Card } from '../ui/Card';
 import { IconButton } from '../ui/IconButton';
 import { StackScreen } from '../ui/Screen';
 import { HistogramCard } from './HistogramCard';
 import { createLabelChoices } from './labelChoices';
+import { SceneGalleryButton } from './SceneGalleryButton';
 import { SceneImageFrame } from './SceneImageFrame';
 import { SceneLightNotice } from './SceneLightNotice';
 import { SceneSettingsCard } from './SceneSettingsCard';
@@ -51,10 +53,11 @@ interface SceneResultProps {
   result: Extract<SceneState, { status: 'analyzed' }>;
 }
 
-export function SceneResult({ session, result: { image, preview, analysis } }: SceneResultProps) {
+export function SceneResult({ session, result: { photo, preview, analysis } }: SceneResultProps) {
   const dialogs = useDialogs();
   const scene = useSceneAdvice(analysis);
-  const { advice, label, decidedLabel } = scene;
+  const { advice, label, decidedLabel, confidence } = scene;
+  const narrative = composeNarrative(analysis, decidedLabel, translateMessage);
 
   async function chooseSubject() {
     const choice = await dialogs.choose({
@@ -65,19 +68,25 @@ export function SceneResult({ session, result: { image, preview, analysis } }: S
     if (choice) scene.chooseLabel(choice);
   }
 
+  const footer = (
+    <ButtonRow>
+      <SceneGalleryButton
+        photo={photo}
+        sceneFields={{ sceneLabel: decidedLabel ?? undefined, sceneConfidence: confidence, narrative }}
+      />
+      <Button label={t('scene.settings.openAssistant')} onPress={scene.openInAssistant} />
+    </ButtonRow>
+  );
+
   return (
     <StackScreen
       title={t('scene.title')}
       dismissal="close"
       actions={<NewSceneButton session={session} />}
-      footer={<Button label={t('scene.settings.openAssistant')} onPress={scene.openInAssistant} />}
+      footer={footer}
     >
       <SceneImageFrame preview={preview}>
-        <SubjectButton
-          label={decidedLabel}
-          confidence={scene.chosenLabel ? undefined : analysis.candidates[0]?.confidence}
-          onPress={chooseSubject}
-        />
+        <SubjectButton label={decidedLabel} confidence={confidence} onPress={chooseSubject} />
         {analysis.ev100 !== null && (
           <Badge variant="overlay" label={t('scene.light.reading', { ev: formatEv(analysis.ev100) })} />
         )}
@@ -87,7 +96,7 @@ export function SceneResult({ session, result: { image, preview, analysis } }: S
           analysis={analysis}
           onChoose={scene.chooseLabel}
           onShowAll={chooseSubject}
-          onRetry={() => session.analyzeImage(image)}
+          onRetry={() => session.analyzeImage(photo.image)}
         />
       )}
       {advice && (
@@ -108,7 +117,7 @@ export function SceneResult({ session, result: { image, preview, analysis } }: S
         />
       )}
       <Card label={t('scene.narrative.title')}>
-        <AppText>{composeNarrative(analysis, decidedLabel, translateMessage)}</AppText>
+        <AppText>{narrative}</AppText>
       </Card>
       <HistogramCard light={analysis.light} />
       {advice && <TipList tips={advice.tips} />}

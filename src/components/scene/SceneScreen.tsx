@@ -10,7 +10,7 @@ import { SceneProgress } from './SceneProgress';
 import { SceneResult } from './SceneResult';
 import { SceneStart } from './SceneStart';
 
-const REQUIRED_COLLECTIONS = ['gear'] as const;
+const REQUIRED_COLLECTIONS = ['gear', 'photos'] as const;
 
 function SceneFlow() {
   const session = useSceneAnalysis();

@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { describeSubject } from './describeSubject';
 import { LABEL_ICONS } from './labelChoices';
 
 interface SubjectButtonProps {
@@ -15,12 +16,6 @@ interface SubjectButtonProps {
   /** Undefined for a subject that the user chose. */
   confidence: number | undefined;
   onPress(): void;
-}
-
-function describeSubject(label: SceneLabel, confidence: number | undefined): string {
-  const name = t(`scene.label.${label}`);
-  if (confidence === undefined) return name;
-  return t('scene.subject.detected', { label: name, percent: Math.floor(100 * confidence) });
 }
 
 export function SubjectButton({ label, confidence, onPress }: SubjectButtonProps) {

@@ -50,6 +50,11 @@ export const scene = {
     openAssistant: 'Open in assistant',
     details: '%{metering} metering · %{afMode} focus\n%{focalMm} mm · %{whiteBalance} · %{compensation}',
   },
+  gallery: {
+    update: 'Update gallery',
+    updated: 'Updated in your gallery',
+    imageNotSaved: 'The image wasn’t saved. Free up some storage, then add it again.',
+  },
   histogram: {
     title: 'Histogram',
     description: 'Histogram: %{blackPercent}% of the frame is black and %{clippedPercent}% is clipped',

@@ -8,7 +8,7 @@ import type { ResizedImage } from '@/services/ImageResizer';
 import type { PickedImage } from '@/services/ImageSource';
 import type { Services } from '@/services/Services';
 
-import { analysePhoto, type AnalysisFailureReason } from '../photos/analysePhoto';
+import { analysePhoto, type AnalysedPhoto, type AnalysisFailureReason } from '../photos/analysePhoto';
 
 const PREVIEW_OPTIONS = { maxSizePx: 1200, quality: 0.9 };
 
@@ -17,7 +17,7 @@ export type SceneFailureReason = AnalysisFailureReason | 'undecodable';
 export type SceneState =
   | { status: 'idle' }
   | { status: 'analyzing'; stage: SceneStage; preview: ResizedImage | null }
-  | { status: 'analyzed'; image: PickedImage; preview: ResizedImage; analysis: SceneAnalysis }
+  | { status: 'analyzed'; photo: AnalysedPhoto; preview: ResizedImage; analysis: SceneAnalysis }
   | { status: 'failed'; reason: SceneFailureReason };
 
 function waitForNextFrame(): Promise<void> {
@@ -54,7 +54,7 @@ export async function analyzeScenePhoto(
       },
     });
     if (analysis.modelError) services.logError(analysis.modelError);
-    reportState({ status: 'analyzed', image, preview, analysis });
+    reportState({ status: 'analyzed', photo: result.photo, preview, analysis });
   } catch (error) {
     if (error instanceof AnalysisCancelledError) return;
     services.logError(error);

@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { loadRecords } from '@/store/records/editRecords';
+
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createJpegFile } from '../../../../test/fixtures/photoFiles';
 import { createBodyFixture, createLensFixture } from '../../../../test/fixtures/records';
@@ -226,5 +228,71 @@ describe('the result', () => {
     await press('Open in assistant');
     expect(getPathname()).toBe('/assistant');
     expect(screen.getByText(summary)).toBeOnTheScreen();
+  });
+});
+
+describe('Add to gallery', () => {
+  const loadPhotos = () => loadRecords(services, 'photos');
+
+  async function chooseFood() {
+    await press(/^Change subject/);
+    await press('Food');
+  }
+
+  it('stores nothing before it is pressed', async () => {
+    await analyzePhoto();
+    expect(await loadPhotos()).toEqual([]);
+  });
+
+  it('stores the photo with its subject, confidence and narrative', async () => {
+    await analyzePhoto();
+    await press('Add to gallery');
+    const [photo] = await loadPhotos();
+    expect(photo).toMatchObject({
+      uri: expect.any(String),
+      sceneLabel: 'landscape',
+      narrative: expect.stringMatching(/^A landscape in bright light/),
+    });
+    expect(photo?.sceneConfidence).toBeGreaterThanOrEqual(0.5);
+  });
+
+  it('shows the subject and the narrative on the photo screen', async () => {
+    const { getPathname } = await analyzePhoto();
+    await press('Add to gallery');
+    await press('View in gallery');
+    expect(getPathname()).toMatch(/^\/photos\//);
+    expect(screen.getByText(/^Landscape · \d+%$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^A landscape in bright light/)).toBeOnTheScreen();
+  });
+
+  it('stores no subject while it is undecided', async () => {
+    services.sceneModels.classIndexes = [];
+    await analyzePhoto();
+    await press('Add to gallery');
+    expect(await loadPhotos()).toMatchObject([{ sceneLabel: undefined, sceneConfidence: undefined }]);
+  });
+
+  it('updates the same record after a correction, without a confidence', async () => {
+    await analyzePhoto();
+    await press('Add to gallery');
+    await chooseFood();
+    await press('Update gallery');
+    expect(await loadPhotos()).toMatchObject([{ sceneLabel: 'food', sceneConfidence: undefined }]);
+  });
+
+  it('reports an image that could not be stored', async () => {
+    services.mediaStore.shouldFailPuts = true;
+    await analyzePhoto();
+    await press('Add to gallery');
+    expect(screen.getByText(/^The image wasn’t saved/)).toBeOnTheScreen();
+  });
+
+  it('completes the record when a retry stores the image', async () => {
+    services.mediaStore.shouldFailPuts = true;
+    await analyzePhoto();
+    await press('Add to gallery');
+    services.mediaStore.shouldFailPuts = false;
+    await press('Add to gallery');
+    expect(await loadPhotos()).toMatchObject([{ uri: expect.any(String), sceneLabel: 'landscape' }]);
   });
 });
