@@ -10,7 +10,7 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const sharedOptions = {
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: { '\\.jsondata$': '<rootDir>/test/setup/assetId.ts', '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/build', '<rootDir>/dist'],
   transform: {
     '\\.(m?js|tsx?)$': [

@@ -4,6 +4,7 @@ import type { Services } from '@/services/Services';
 
 import { FakeBilling } from '../../test/FakeBilling';
 import { FakeAppState } from './FakeAppState';
+import { fakeBundledData } from './fakeBundledData';
 import { FakeClock } from './FakeClock';
 import { FakeConnectivity } from './FakeConnectivity';
 import { FakeDocuments } from './FakeDocuments';
@@ -49,6 +50,7 @@ export function createFakeServices(generateId = generateSequentialId) {
   const services = {
     appState: new FakeAppState(),
     billing: new FakeBilling(),
+    bundledData: fakeBundledData,
     clock,
     connectivity: new FakeConnectivity(),
     dateTimePicker,

@@ -5,10 +5,10 @@ import path from 'node:path';
 import { z } from 'zod/v3';
 
 import type { GearMatch } from '@/domain/catalog/gearMatch';
-import { loadCatalog } from '@/domain/catalog/loadCatalog';
 import { matchPhotoGear } from '@/domain/catalog/matchPhotoGear';
 import { formatGearName } from '@/domain/gear/gearNames';
 
+import { catalog } from '../../test/fixtures/catalog';
 import { readTable } from '../catalog/readTable';
 
 /** Model-labelled catalogue name for each EXIF value; an empty cell means that no entry may match. */
@@ -49,9 +49,9 @@ function reportResults(title: string, results: Results, labels: Results): void {
   }
 }
 
-async function evaluateGearMatching(dataDirectory: string): Promise<void> {
+function evaluateGearMatching(dataDirectory: string): void {
   const expectedJson = readFileSync(path.join(dataDirectory, 'photo-metadata/expected.json'), 'utf8');
-  const context = { catalog: await loadCatalog(), inventory: [], currency: 'EUR' };
+  const context = { catalog, inventory: [], currency: 'EUR' };
   const bodies: Results = new Map();
   const lenses: Results = new Map();
   for (const photo of z.array(photoSchema).parse(JSON.parse(expectedJson))) {
@@ -66,4 +66,4 @@ async function evaluateGearMatching(dataDirectory: string): Promise<void> {
 
 const dataDirectory = process.argv[2];
 if (!dataDirectory) throw new Error('Pass the directory that contains photo-metadata/.');
-void evaluateGearMatching(dataDirectory);
+evaluateGearMatching(dataDirectory);

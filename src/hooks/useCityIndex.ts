@@ -1,16 +1,16 @@
 import { useEffect, useState } from 'react';
 
 import type { CityIndex } from '@/domain/locations/cityIndex';
-import { loadCityIndex } from '@/domain/locations/loadCities';
+import { loadCityIndex } from '@/store/bundledData';
 
 import { useServices } from './useServices';
 
 /** Returns null until the bundled cities are loaded. */
 export function useCityIndex(): CityIndex | null {
-  const { logError } = useServices();
+  const services = useServices();
   const [index, setIndex] = useState<CityIndex | null>(null);
   useEffect(() => {
-    loadCityIndex().then(setIndex, logError);
-  }, [logError]);
+    loadCityIndex(services).then(setIndex, services.logError);
+  }, [services]);
   return index;
 }

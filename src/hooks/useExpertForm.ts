@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -8,6 +7,7 @@ import { formatDecimalInput, type DecimalSeparator } from '@/domain/input/parseT
 import { getAssistantStore } from '@/store/assistantStore';
 import { MAX_REFLECTANCE_PCT, MIN_REFLECTANCE_PCT } from '@/types/assistant';
 
+import { createFormResolver } from './createFormResolver';
 import { useServices } from './useServices';
 
 const MAX_SUBJECT_KMH = 3000;
@@ -32,7 +32,7 @@ export function useExpertForm() {
   const schema = useMemo(() => createExpertSchema(decimalSeparator), [decimalSeparator]);
   const { expert } = store.getState().draft;
   const { control, setValue, subscribe } = useForm({
-    resolver: standardSchemaResolver(schema),
+    resolver: createFormResolver(schema),
     mode: 'onChange',
     defaultValues: {
       reflectancePct: formatDecimalInput(expert?.reflectancePct, decimalSeparator),

@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -16,6 +15,7 @@ import { addRecord, updateRecord } from '@/store/records/editRecords';
 import type { GearDraft } from '@/types/catalog';
 import type { GearItem } from '@/types/gear';
 
+import { createFormResolver } from './createFormResolver';
 import { useAsyncAction } from './useAsyncAction';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { useServices } from './useServices';
@@ -30,7 +30,7 @@ export function useGearForm(item: GearItem | GearDraft) {
   const [defaultValues] = useState(() => createGearFormValues(item, decimalSeparator));
   const [attachments, setAttachments] = useState<PickedAttachment[]>([]);
   const form = useForm<GearFormValues, unknown, GearFields>({
-    resolver: standardSchemaResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues,
   });
   const allowLeaving = useDiscardPrompt(form.formState.isDirty || attachments.length > 0);

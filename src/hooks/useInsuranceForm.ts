@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useCallback, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
@@ -9,6 +8,7 @@ import { sortGearForExport } from '@/domain/backup/sortGearForExport';
 import { createTextField } from '@/domain/input/fieldSchemas';
 import { t } from '@/i18n';
 
+import { createFormResolver } from './createFormResolver';
 import { useDiscardPrompt } from './useDiscardPrompt';
 import { usePreference, useUpdatePreferences } from './usePreferences';
 import { useCollection } from './useRecords';
@@ -29,7 +29,7 @@ export function useInsuranceForm(onSubmit: (options: InsuranceReportOptions) => 
   const ownerName = usePreference('ownerName');
   const updatePreferences = useUpdatePreferences();
   const { control, handleSubmit, reset, formState } = useForm<FormValues, unknown, FormValues>({
-    resolver: standardSchemaResolver(formSchema),
+    resolver: createFormResolver(formSchema),
     defaultValues: { ownerName, reference: '', paperSize: getDefaultPaperSize(locale.regionCode) },
   });
   useDiscardPrompt(formState.isDirty);

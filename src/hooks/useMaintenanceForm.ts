@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod/v3';
 
@@ -9,6 +8,7 @@ import { getLocalDate } from '@/domain/time/timeZone';
 import { addRecord, updateRecord } from '@/store/records/editRecords';
 import { maintenanceEventSchema, type MaintenanceEvent } from '@/types/gear';
 
+import { createFormResolver } from './createFormResolver';
 import { goBack } from './navigation';
 import { useAsyncAction } from './useAsyncAction';
 import { useDiscardPrompt } from './useDiscardPrompt';
@@ -30,7 +30,7 @@ export function useMaintenanceForm(gearId: string, event: MaintenanceEvent | und
     unknown,
     z.output<typeof schema>
   >({
-    resolver: standardSchemaResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: {
       type: event?.type ?? 'clean',
       date: event?.date ?? getLocalDate(clock.now(), clock.getTimeZone()),

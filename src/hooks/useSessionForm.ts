@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, useWatch, type UseFormReturn } from 'react-hook-form';
@@ -21,6 +20,7 @@ import type { SessionEditorParams } from '@/store/sessionDraftStore';
 import type { GeoLocation } from '@/types/location';
 import type { Session } from '@/types/session';
 
+import { createFormResolver } from './createFormResolver';
 import { goBack } from './navigation';
 import { useAsyncAction } from './useAsyncAction';
 import { useDialogs } from './useDialogs';
@@ -112,7 +112,7 @@ export function useSessionForm(options: SessionFormOptions) {
   const [schema] = useState(() =>
     createSessionSchema(defaultValues.typedWeather, services.locale.decimalSeparator),
   );
-  const form: SessionForm = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
+  const form: SessionForm = useForm({ resolver: createFormResolver(schema), defaultValues });
   const forecast = useFormForecast(form);
   const draft = useSessionDraft(params);
   const allowLeaving = useDiscardPrompt(useEditTracking(form, options, draft.scheduleWrite), draft.close);

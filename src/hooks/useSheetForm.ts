@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -11,6 +10,7 @@ import {
 import { addRecord, updateRecord } from '@/store/records/editRecords';
 import type { SettingsSheet } from '@/types/sheet';
 
+import { createFormResolver } from './createFormResolver';
 import { goBack } from './navigation';
 import { useAsyncAction } from './useAsyncAction';
 import { useDiscardPrompt } from './useDiscardPrompt';
@@ -22,7 +22,7 @@ export function useSheetForm(sheet: SettingsSheet | undefined) {
   const { decimalSeparator } = services.locale;
   const schema = useMemo(() => createSheetFormSchema(decimalSeparator), [decimalSeparator]);
   const { control, handleSubmit, formState } = useForm<SheetFormValues, unknown, SheetFields>({
-    resolver: standardSchemaResolver(schema),
+    resolver: createFormResolver(schema),
     defaultValues: createSheetFormValues(sheet, decimalSeparator),
   });
   const { isDirty, dirtyFields } = formState;

@@ -1,5 +1,6 @@
 import type { AppStateEvents } from './AppStateEvents';
 import type { Billing } from './Billing';
+import type { BundledData } from './BundledData';
 import type { Clock } from './Clock';
 import type { Connectivity } from './Connectivity';
 import type { DateTimePicker } from './DateTimePicker';
@@ -24,6 +25,7 @@ import type { TextSharing } from './TextSharing';
 export interface Services {
   appState: AppStateEvents;
   billing: Billing;
+  bundledData: BundledData;
   clock: Clock;
   connectivity: Connectivity;
   dateTimePicker: DateTimePicker;

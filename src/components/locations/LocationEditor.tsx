@@ -1,4 +1,3 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -11,6 +10,7 @@ import {
 } from '@/domain/locations/locationForm';
 import { parseCoordinates } from '@/domain/locations/parseCoordinates';
 import { getChangedFields } from '@/domain/records/getChangedFields';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -37,7 +37,7 @@ export function LocationEditor({ location, savedId }: LocationEditorProps) {
   const deleteWithUndo = useDeleteWithUndo();
   const [initialLocation] = useState(location);
   const { control, handleSubmit, setValue, formState } = useForm<LocationFormValues, unknown, GeoLocation>({
-    resolver: standardSchemaResolver(locationFormSchema),
+    resolver: createFormResolver(locationFormSchema),
     defaultValues: toLocationFormValues(location),
   });
   const markSaved = useDiscardPrompt(formState.isDirty);

@@ -1,10 +1,10 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { getChangedFields } from '@/domain/records/getChangedFields';
 import { reminderFormSchema, type ReminderFormValues } from '@/domain/reminders/reminderForm';
 import type { ReminderRule } from '@/domain/reminders/reminderOccurrences';
+import { createFormResolver } from '@/hooks/createFormResolver';
 import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
@@ -33,7 +33,7 @@ export function ReminderEditor({ defaultValues, reminderId }: ReminderEditorProp
   const showToast = useToast();
   const deleteWithUndo = useDeleteWithUndo();
   const { control, handleSubmit, formState } = useForm<ReminderFormValues, unknown, ReminderRule>({
-    resolver: standardSchemaResolver(reminderFormSchema),
+    resolver: createFormResolver(reminderFormSchema),
     defaultValues,
     mode: 'onChange',
   });

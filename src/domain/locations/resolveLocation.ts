@@ -2,9 +2,9 @@ import type { Coordinates } from '@/types/common';
 import type { GeoLocation } from '@/types/location';
 
 import { resolveTimeZone } from '../time/timeZone';
-import { formatCoordinates } from './formatCoordinates';
+import type { City } from './cityIndex';
 import { isWithinKm } from './distance';
-import { loadCities } from './loadCities';
+import { formatCoordinates } from './formatCoordinates';
 
 /** Within this distance, a position takes the name of the city. */
 const CITY_RADIUS_KM = 15;
@@ -25,11 +25,11 @@ function listSurroundingPoints({ lat, lon }: Coordinates): Coordinates[] {
  * `deviceTimeZone`: near a zone border it is more reliable than the lookup.
  */
 export async function resolveLocation(
+  cities: readonly City[],
   { lat, lon }: Coordinates,
   deviceTimeZone?: string,
 ): Promise<GeoLocation> {
   const coordinates = { lat, lon };
-  const cities = await loadCities();
   const { default: lookUpTimeZone } = await import('@photostructure/tz-lookup');
 
   // In population order, so that a large city wins over its suburbs.

@@ -1,3 +1,5 @@
+import { subMinutes } from 'date-fns/subMinutes';
+
 import type { GeoLocation } from '@/types/location';
 import type { Reminder } from '@/types/reminder';
 
@@ -6,7 +8,7 @@ import { createSunTrack } from '../sky/skyPosition';
 import { getSolarDay } from '../sky/solarDay';
 import { SOLAR_PHASE_BANDS } from '../sky/solarPhase';
 import { addCalendarDays, type CalendarDate, getWeekday } from '../time/calendarDate';
-import { MINUTE_MS, roundToMinute } from '../time/durations';
+import { roundToMinute } from '../time/durations';
 import { findLongestInterval } from '../time/interval';
 import { getLocalDate, resolveTimeZone } from '../time/timeZone';
 
@@ -70,7 +72,7 @@ export function* iterateOccurrences(
     }
     const lightStart = roundToMinute(interval.start);
     const lightEnd = interval.end === halfDay.end ? null : roundToMinute(interval.end);
-    const triggerAt = lightStart - rule.minutesBefore * MINUTE_MS;
+    const triggerAt = subMinutes(lightStart, rule.minutesBefore).getTime();
     if (triggerAt > now) yield { date, triggerAt, lightStart, lightEnd };
   }
 }

@@ -9,6 +9,7 @@ import type { AppStateEvents } from '../AppStateEvents';
 import type { Connectivity } from '../Connectivity';
 import type { Services } from '../Services';
 import { createDeviceBilling } from './createDeviceBilling';
+import { createDeviceBundledData } from './createDeviceBundledData';
 import { createDeviceDateTimePicker } from './createDeviceDateTimePicker';
 import { createDeviceDocuments } from './createDeviceDocuments';
 import { createDeviceForecast } from './createDeviceForecast';
@@ -46,6 +47,7 @@ export function createDeviceServices(): Services {
   return {
     appState: createDeviceAppState(),
     billing: createDeviceBilling(),
+    bundledData: createDeviceBundledData(),
     clock: { now: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC' },
     connectivity: createDeviceConnectivity(),
     dateTimePicker: createDeviceDateTimePicker(),

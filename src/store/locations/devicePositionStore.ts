@@ -7,6 +7,7 @@ import { PositioningError, type PositioningFailure } from '@/services/Positionin
 import type { Coordinates } from '@/types/common';
 import type { GeoLocation } from '@/types/location';
 
+import { loadCities } from '../bundledData';
 import { defineStore } from '../defineStore';
 import { memoizeAsync } from '../memoizeAsync';
 import { getLocationSelectionStore } from './locationSelectionStore';
@@ -53,7 +54,7 @@ export const getDevicePositionStore = defineStore((services) =>
       const lastLocation = selectionStore.getState().value.location;
       // Keeping a nearby location keeps its cached forecast during an offline walk.
       if (!position || (lastLocation && isNearby(lastLocation, position))) return;
-      const location = await resolveLocation(position, clock.getTimeZone());
+      const location = await resolveLocation(await loadCities(services), position, clock.getTimeZone());
       // The user can have chosen another location while the position was being read.
       await selectionStore.getState().update(({ followsDevice }) => (followsDevice ? { location } : {}));
     }
@@ -71,7 +72,7 @@ export const getDevicePositionStore = defineStore((services) =>
         }
         set({ permission: 'granted' });
         const position = await readPosition();
-        return position && resolveLocation(position, clock.getTimeZone());
+        return position && resolveLocation(await loadCities(services), position, clock.getTimeZone());
       },
 
       refresh() {

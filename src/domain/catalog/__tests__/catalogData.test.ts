@@ -4,28 +4,17 @@ import { gearItemSchema } from '@/types/gear';
 import { formatGearName } from '../../gear/gearNames';
 import { createGearDraft } from '../createGearDraft';
 import { identifyLens } from '../identifyLens';
-import { loadCatalog } from '../loadCatalog';
+import { catalog } from '../../../../test/fixtures/catalog';
 import { findCatalogBody } from '../matchBody';
 
-let catalog: readonly CatalogEntry[];
-let bodies: CatalogEntry[];
-let lenses: CatalogEntry[];
-
-beforeAll(async () => {
-  catalog = await loadCatalog();
-  bodies = catalog.filter(({ kind }) => kind === 'body');
-  lenses = catalog.filter(({ kind }) => kind === 'lens');
-});
+const bodies = catalog.filter(({ kind }) => kind === 'body');
+const lenses = catalog.filter(({ kind }) => kind === 'lens');
 
 function findEntries(name: string): CatalogEntry[] {
   return catalog.filter((entry) => formatGearName(entry) === name);
 }
 
 describe('the bundled catalogue', () => {
-  it('is evaluated once', async () => {
-    expect(await loadCatalog()).toBe(catalog);
-  });
-
   it('has at least 900 bodies', () => {
     expect(bodies.length).toBeGreaterThanOrEqual(900);
   });

@@ -25,8 +25,8 @@ describe('matching a body to the catalogue', () => {
     ['RICOH IMAGING COMPANY, LTD.', 'PENTAX K-1 Mark II', 'Pentax', 'K-1 Mark II'],
     ['Panasonic', 'DC-S5M2X', 'Panasonic', 'Lumix S5IIX'],
     [null, 'ILCE-7M4', 'Sony', 'α7 IV'],
-  ])('identifies %s / %s', async (make, exifModel, brand, model) => {
-    const { body } = await matchPhoto({ make, model: exifModel });
+  ])('identifies %s / %s', (make, exifModel, brand, model) => {
+    const { body } = matchPhoto({ make, model: exifModel });
     expect(body).toMatchObject({ status: 'new', draft: { brand, model, catalogId: expect.any(String) } });
   });
 
@@ -35,12 +35,12 @@ describe('matching a body to the catalogue', () => {
     ['Panasonic', 'DMC-S5'],
     ['Panasonic', 'DC-L10'],
     ['Acme', 'X-T5'],
-  ])('does not take %s / %s for a body with a similar name', async (make, model) => {
-    expect((await matchPhoto({ make, model })).body).toMatchObject({ draft: { catalogId: undefined } });
+  ])('does not take %s / %s for a body with a similar name', (make, model) => {
+    expect(matchPhoto({ make, model }).body).toMatchObject({ draft: { catalogId: undefined } });
   });
 
-  it('drafts an unknown body under a tidy name', async () => {
-    const { body } = await matchPhoto({
+  it('drafts an unknown body under a tidy name', () => {
+    const { body } = matchPhoto({
       make: 'NIKON CORPORATION',
       model: 'NIKON Z 99',
       bodySerial: '3001234',
@@ -48,49 +48,49 @@ describe('matching a body to the catalogue', () => {
     expect(body).toMatchObject({ draft: { kind: 'body', brand: 'Nikon', model: 'Z 99', serial: '3001234' } });
   });
 
-  it('finds nothing in a photo without camera tags', async () => {
-    expect(await matchPhoto({ focalMm: 50, aperture: 8 })).toEqual({ body: null, lens: null });
+  it('finds nothing in a photo without camera tags', () => {
+    expect(matchPhoto({ focalMm: 50, aperture: 8 })).toEqual({ body: null, lens: null });
   });
 });
 
 describe('matching a body to the inventory', () => {
-  it('finds a renamed item by its catalogue ID', async () => {
-    const item = await createCatalogItem('Sony α7 IV', { model: 'Main camera' });
-    expect((await matchPhoto(SONY_BODY, [item])).body).toEqual({ status: 'owned', item });
+  it('finds a renamed item by its catalogue ID', () => {
+    const item = createCatalogItem('Sony α7 IV', { model: 'Main camera' });
+    expect(matchPhoto(SONY_BODY, [item]).body).toEqual({ status: 'owned', item });
   });
 
-  it('finds an item by its typed name', async () => {
+  it('finds an item by its typed name', () => {
     const item = createBodyFixture({ brand: 'sony', model: 'A7IV' });
-    expect((await matchPhoto(SONY_BODY, [item])).body).toEqual({ status: 'owned', item });
+    expect(matchPhoto(SONY_BODY, [item]).body).toEqual({ status: 'owned', item });
   });
 
-  it('does not take the successor for the body', async () => {
-    const item = await createCatalogItem('Canon EOS R5 Mark II');
-    expect((await matchPhoto(CANON_BODY, [item])).body?.status).toBe('new');
+  it('does not take the successor for the body', () => {
+    const item = createCatalogItem('Canon EOS R5 Mark II');
+    expect(matchPhoto(CANON_BODY, [item]).body?.status).toBe('new');
   });
 
-  it('tells two bodies of one model apart by serial number', async () => {
-    const first = await createCatalogItem('Canon EOS R5', { serial: '111222' });
-    const second = await createCatalogItem('Canon EOS R5', { serial: '333444' });
-    const { body } = await matchPhoto({ ...CANON_BODY, bodySerial: '0333444' }, [first, second]);
+  it('tells two bodies of one model apart by serial number', () => {
+    const first = createCatalogItem('Canon EOS R5', { serial: '111222' });
+    const second = createCatalogItem('Canon EOS R5', { serial: '333444' });
+    const { body } = matchPhoto({ ...CANON_BODY, bodySerial: '0333444' }, [first, second]);
     expect(body).toEqual({ status: 'owned', item: second });
   });
 
-  it('offers a body whose serial number differs from the owned one', async () => {
-    const item = await createCatalogItem('Canon EOS R5', { serial: '111222' });
-    expect((await matchPhoto({ ...CANON_BODY, bodySerial: '333444' }, [item])).body?.status).toBe('new');
+  it('offers a body whose serial number differs from the owned one', () => {
+    const item = createCatalogItem('Canon EOS R5', { serial: '111222' });
+    expect(matchPhoto({ ...CANON_BODY, bodySerial: '333444' }, [item]).body?.status).toBe('new');
   });
 
-  it('finds an unknown body once its draft is stored', async () => {
-    const { body } = await matchPhoto(PIXEL_PHOTO);
+  it('finds an unknown body once its draft is stored', () => {
+    const { body } = matchPhoto(PIXEL_PHOTO);
     const item = createGearFixture(body?.status === 'new' ? body.draft : {});
-    expect(await matchPhoto(PIXEL_PHOTO, [item])).toEqual({ body: { status: 'owned', item }, lens: null });
+    expect(matchPhoto(PIXEL_PHOTO, [item])).toEqual({ body: { status: 'owned', item }, lens: null });
   });
 });
 
 describe('a built-in lens', () => {
-  it('makes a phone one body with its optics', async () => {
-    expect(await matchPhoto(PIXEL_PHOTO)).toMatchObject({
+  it('makes a phone one body with its optics', () => {
+    expect(matchPhoto(PIXEL_PHOTO)).toMatchObject({
       body: {
         draft: { brand: 'Google', model: 'Pixel 8a', focalMinMm: 5.43, maxAperture: 1.89, cropFactor: 4.6 },
       },
@@ -98,14 +98,14 @@ describe('a built-in lens', () => {
     });
   });
 
-  it('is not offered for a fixed-lens camera of the catalogue', async () => {
+  it('is not offered for a fixed-lens camera of the catalogue', () => {
     const photo = { make: 'LEICA CAMERA AG', model: 'LEICA Q3', lens: 'SUMMILUX 1:1.7/28 ASPH.' };
-    expect((await matchPhoto(photo)).lens).toBeNull();
+    expect(matchPhoto(photo).lens).toBeNull();
   });
 
-  it('gives an unknown compact its zoom range', async () => {
+  it('gives an unknown compact its zoom range', () => {
     const photo = { make: 'Canon', model: 'Canon PowerShot Z9', lens: '7.1 - 21.3 mm', focalMm: 10 };
-    expect(await matchPhoto(photo)).toMatchObject({
+    expect(matchPhoto(photo)).toMatchObject({
       body: { draft: { focalMinMm: 7.1, focalMaxMm: 21.3 } },
       lens: null,
     });

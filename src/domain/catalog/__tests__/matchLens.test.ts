@@ -26,25 +26,25 @@ describe('matching a lens to the catalogue', () => {
     [OLYMPUS_BODY, 'OLYMPUS M.12-40mm F2.8', 'M.Zuiko ED 12-40mm f/2.8 PRO'],
     [OLYMPUS_BODY, 'LUMIX G VARIO 100-300/F4.0-5.6II', 'Lumix G Vario 100-300mm f/4-5.6 II Power OIS'],
   ])('identifies lens %#', async (body, lens, model) => {
-    const match = await matchPhoto({ ...body, lens });
+    const match = matchPhoto({ ...body, lens });
     expect(match.lens).toMatchObject({ status: 'new', draft: { model, catalogId: expect.any(String) } });
   });
 
   it("chooses the version for the body's mount", async () => {
-    const { lens } = await matchPhoto({ ...FUJIFILM_BODY, lens: SIGMA_ZOOM });
+    const { lens } = matchPhoto({ ...FUJIFILM_BODY, lens: SIGMA_ZOOM });
     expect(lens).toMatchObject({ draft: { brand: 'Sigma', mount: 'Fujifilm X' } });
   });
 
   it("chooses the version for the maker's adapter when there is no native one", async () => {
     const lensName = '150-600mm F5-6.3 DG OS HSM | Contemporary 015';
-    const { lens } = await matchPhoto({ make: 'NIKON CORPORATION', model: 'NIKON Z 8', lens: lensName });
+    const { lens } = matchPhoto({ make: 'NIKON CORPORATION', model: 'NIKON Z 8', lens: lensName });
     expect(lens).toMatchObject({ draft: { mount: 'Nikon F' } });
   });
 
   it.each(['FE 24-70mm F2.8 GM III', 'E 85mm F1.8', '50mm F1.4'])(
     'does not guess an entry for "%s"',
     async (lens) => {
-      expect((await matchPhoto({ ...SONY_BODY, lens })).lens).toMatchObject({
+      expect(matchPhoto({ ...SONY_BODY, lens }).lens).toMatchObject({
         draft: { catalogId: undefined },
       });
     },
@@ -53,7 +53,7 @@ describe('matching a lens to the catalogue', () => {
 
 describe('a lens that the catalogue lacks', () => {
   it('is drafted from its name and serial number', async () => {
-    const { lens } = await matchPhoto({
+    const { lens } = matchPhoto({
       ...CANON_BODY,
       lens: 'RF150-700mm F5-8 IS USM',
       lensSerial: '98765',
@@ -75,12 +75,12 @@ describe('a lens that the catalogue lacks', () => {
   });
 
   it('gets no serial number from a placeholder of zeros', async () => {
-    const { lens } = await matchPhoto({ ...CANON_BODY, lens: 'RF51mm F1.3', lensSerial: '0000000000' });
+    const { lens } = matchPhoto({ ...CANON_BODY, lens: 'RF51mm F1.3', lensSerial: '0000000000' });
     expect(lens).toMatchObject({ draft: { serial: undefined } });
   });
 
   it('takes its brand from the LensMake tag', async () => {
-    const { lens } = await matchPhoto({ ...FUJIFILM_BODY, lens: 'AF 29/1.3 XF', lensMake: 'VILTROX' });
+    const { lens } = matchPhoto({ ...FUJIFILM_BODY, lens: 'AF 29/1.3 XF', lensMake: 'VILTROX' });
     expect(lens).toMatchObject({ draft: { brand: 'Viltrox' } });
   });
 
@@ -102,10 +102,10 @@ describe('a lens that the catalogue lacks', () => {
     await fc.assert(
       fc.asyncProperty(fc.array(wordArbitrary, { minLength: 1, maxLength: 5 }), async (words) => {
         const photo = { ...SONY_BODY, lens: words.join(' ') };
-        const { lens } = await matchPhoto(photo);
+        const { lens } = matchPhoto(photo);
         const item = createGearFixture(lens?.status === 'new' ? lens.draft : {});
         expect(gearItemSchema.safeParse(item).error).toBeUndefined();
-        expect((await matchPhoto(photo, [item])).lens).toEqual({ status: 'owned', item });
+        expect(matchPhoto(photo, [item]).lens).toEqual({ status: 'owned', item });
       }),
       { numRuns: 300 },
     );
@@ -116,27 +116,27 @@ describe('a photo without a lens name', () => {
   const lensInfo = { focalMinMm: 16, focalMaxMm: 35, maxAperture: 4, maxApertureTele: 4 };
 
   it('gets a name from LensInfo, and the catalogue lenses with those optics', async () => {
-    expect((await matchPhoto({ ...NIKON_DSLR, lensInfo })).lens).toMatchObject({
+    expect(matchPhoto({ ...NIKON_DSLR, lensInfo }).lens).toMatchObject({
       draft: { model: '16-35mm f/4', mount: 'Nikon F' },
       candidates: [{ model: 'AF-S NIKKOR 16-35mm f/4G ED VR' }],
     });
   });
 
   it('is linked to the only owned lens with those optics', async () => {
-    const item = await createCatalogItem('Nikon AF-S NIKKOR 16-35mm f/4G ED VR');
-    expect((await matchPhoto({ ...NIKON_DSLR, lensInfo }, [item])).lens).toEqual({ status: 'owned', item });
+    const item = createCatalogItem('Nikon AF-S NIKKOR 16-35mm f/4G ED VR');
+    expect(matchPhoto({ ...NIKON_DSLR, lensInfo }, [item]).lens).toEqual({ status: 'owned', item });
   });
 
   it('is linked to neither of two owned lenses with those optics', async () => {
     const inventory = [
-      await createCatalogItem('Nikon AF NIKKOR 50mm f/1.8D'),
-      await createCatalogItem('Nikon AF-S NIKKOR 50mm f/1.8G'),
+      createCatalogItem('Nikon AF NIKKOR 50mm f/1.8D'),
+      createCatalogItem('Nikon AF-S NIKKOR 50mm f/1.8G'),
     ];
-    expect((await matchPhoto({ ...NIKON_DSLR, lens: '50.0 mm f/1.8' }, inventory)).lens).toBeNull();
+    expect(matchPhoto({ ...NIKON_DSLR, lens: '50.0 mm f/1.8' }, inventory).lens).toBeNull();
   });
 
   it("is offered the lenses that fit its mount, focal length and aperture, the body maker's first", async () => {
-    const { lens } = await matchPhoto({ ...FUJIFILM_BODY, focalMm: 33, aperture: 1.4 });
+    const { lens } = matchPhoto({ ...FUJIFILM_BODY, focalMm: 33, aperture: 1.4 });
     const candidates = lens?.status === 'candidates' ? lens.candidates : [];
     expect(candidates[0]?.model).toBe('XF 33mm f/1.4 R LM WR');
     for (const candidate of candidates) {
@@ -145,7 +145,7 @@ describe('a photo without a lens name', () => {
   });
 
   it('is offered nothing without a focal length', async () => {
-    expect((await matchPhoto(FUJIFILM_BODY)).lens).toBeNull();
+    expect(matchPhoto(FUJIFILM_BODY).lens).toBeNull();
   });
 });
 
@@ -154,40 +154,40 @@ describe('matching a lens to the inventory', () => {
   const optics = { focalMinMm: 24, focalMaxMm: 70, maxAperture: 2.8, maxApertureTele: 2.8, mount: 'Sony E' };
 
   it('finds an item by its catalogue ID', async () => {
-    const item = await createCatalogItem('Sony FE 24-70mm f/2.8 GM II', { model: 'Standard zoom' });
-    expect((await matchPhoto(photo, [item])).lens).toEqual({ status: 'owned', item });
+    const item = createCatalogItem('Sony FE 24-70mm f/2.8 GM II', { model: 'Standard zoom' });
+    expect(matchPhoto(photo, [item]).lens).toEqual({ status: 'owned', item });
   });
 
   it('finds an item by its typed name', async () => {
     const item = createLensFixture({ ...optics, brand: 'Sony', model: 'fe 24-70 f2.8 gm ii' });
-    expect((await matchPhoto(photo, [item])).lens).toEqual({ status: 'owned', item });
+    expect(matchPhoto(photo, [item]).lens).toEqual({ status: 'owned', item });
   });
 
   it('does not take the earlier version for the lens', async () => {
-    const item = await createCatalogItem('Sony FE 24-70mm f/2.8 GM');
-    expect((await matchPhoto(photo, [item])).lens?.status).toBe('new');
+    const item = createCatalogItem('Sony FE 24-70mm f/2.8 GM');
+    expect(matchPhoto(photo, [item]).lens?.status).toBe('new');
   });
 
   it('does not take an abbreviated name for one of two versions', async () => {
     const item = createLensFixture({ ...optics, brand: 'Sony', model: '24-70' });
-    expect((await matchPhoto(photo, [item])).lens?.status).toBe('new');
+    expect(matchPhoto(photo, [item]).lens?.status).toBe('new');
   });
 
   it('finds an abbreviated name where the brand has one such lens', async () => {
     const item = createLensFixture({ ...optics, brand: 'Canon', model: '24-70', mount: 'Canon RF' });
     const canonPhoto = { ...CANON_BODY, lens: 'RF24-70mm F2.8 L IS USM' };
-    expect((await matchPhoto(canonPhoto, [item])).lens).toEqual({ status: 'owned', item });
+    expect(matchPhoto(canonPhoto, [item]).lens).toEqual({ status: 'owned', item });
   });
 
   it('tells two copies apart by serial number', async () => {
-    const first = await createCatalogItem('Sony FE 24-70mm f/2.8 GM II', { serial: '111' });
-    const second = await createCatalogItem('Sony FE 24-70mm f/2.8 GM II', { serial: '222' });
-    const { lens } = await matchPhoto({ ...photo, lensSerial: '222' }, [first, second]);
+    const first = createCatalogItem('Sony FE 24-70mm f/2.8 GM II', { serial: '111' });
+    const second = createCatalogItem('Sony FE 24-70mm f/2.8 GM II', { serial: '222' });
+    const { lens } = matchPhoto({ ...photo, lensSerial: '222' }, [first, second]);
     expect(lens).toEqual({ status: 'owned', item: second });
   });
 
   it('does not take the version for another mount for the lens', async () => {
-    const item = await createCatalogItem('Sigma 18-50mm f/2.8 DC DN Contemporary');
-    expect((await matchPhoto({ ...FUJIFILM_BODY, lens: SIGMA_ZOOM }, [item])).lens?.status).toBe('new');
+    const item = createCatalogItem('Sigma 18-50mm f/2.8 DC DN Contemporary');
+    expect(matchPhoto({ ...FUJIFILM_BODY, lens: SIGMA_ZOOM }, [item]).lens?.status).toBe('new');
   });
 });

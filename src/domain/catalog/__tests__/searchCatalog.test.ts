@@ -3,14 +3,8 @@ import fc from 'fast-check';
 import type { CatalogEntry } from '@/types/catalog';
 
 import { formatGearName } from '../../gear/gearNames';
-import { loadCatalog } from '../loadCatalog';
+import { catalog } from '../../../../test/fixtures/catalog';
 import { searchCatalog } from '../searchCatalog';
-
-let catalog: readonly CatalogEntry[];
-
-beforeAll(async () => {
-  catalog = await loadCatalog();
-});
 
 function searchNames(query: string): string[] {
   return searchCatalog(catalog, query).map(formatGearName);

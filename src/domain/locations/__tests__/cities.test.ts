@@ -1,18 +1,14 @@
+import cityTable from '@/data/cities.json';
 import { geoLocationSchema } from '@/types/location';
 
 import { isTimeZoneSupported } from '../../time/utcOffset';
-import type { CityIndex } from '../cityIndex';
+import { createCityIndex } from '../cityIndex';
 import { getDistanceKm } from '../distance';
-import { loadCityIndex } from '../loadCities';
 import { resolveLocation } from '../resolveLocation';
 import { searchCities } from '../searchCities';
 import { listTimeZonesByDistance, searchTimeZones } from '../searchTimeZones';
 
-let index: CityIndex;
-
-beforeAll(async () => {
-  index = await loadCityIndex();
-});
+const index = createCityIndex(cityTable);
 
 describe('bundled cities', () => {
   it('are valid locations in supported time zones', () => {
@@ -79,7 +75,7 @@ describe('searchTimeZones', () => {
 
 describe('resolveLocation', () => {
   it('names a position after the city around it', async () => {
-    expect(await resolveLocation({ lat: 38.6916, lon: -9.216 })).toEqual({
+    expect(await resolveLocation(index.cities, { lat: 38.6916, lon: -9.216 })).toEqual({
       label: 'Lisbon',
       lat: 38.6916,
       lon: -9.216,
@@ -88,22 +84,22 @@ describe('resolveLocation', () => {
   });
 
   it('names a remote position by its coordinates', async () => {
-    expect(await resolveLocation({ lat: 64.9, lon: -18.5 })).toMatchObject({
+    expect(await resolveLocation(index.cities, { lat: 64.9, lon: -18.5 })).toMatchObject({
       label: '64.9° N, 18.5° W',
       timeZone: 'Atlantic/Reykjavik',
     });
   });
 
   it("prefers the device's zone near a zone border", async () => {
-    expect((await resolveLocation({ lat: 38.88, lon: -7.05 }, 'Europe/Lisbon')).timeZone).toBe(
+    expect((await resolveLocation(index.cities, { lat: 38.88, lon: -7.05 }, 'Europe/Lisbon')).timeZone).toBe(
       'Europe/Lisbon',
     );
   });
 
   it("ignores the device's zone far from it", async () => {
-    expect((await resolveLocation({ lat: 35.68, lon: 139.69 }, 'America/Los_Angeles')).timeZone).toBe(
-      'Asia/Tokyo',
-    );
+    expect(
+      (await resolveLocation(index.cities, { lat: 35.68, lon: 139.69 }, 'America/Los_Angeles')).timeZone,
+    ).toBe('Asia/Tokyo');
   });
 
   it.each([
@@ -111,7 +107,7 @@ describe('resolveLocation', () => {
     [-90, -180],
     [0, -30],
   ])('finds a supported zone at %d, %d', async (lat, lon) => {
-    expect(isTimeZoneSupported((await resolveLocation({ lat, lon })).timeZone)).toBe(true);
+    expect(isTimeZoneSupported((await resolveLocation(index.cities, { lat, lon })).timeZone)).toBe(true);
   });
 });
 

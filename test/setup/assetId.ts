@@ -1,0 +1,2 @@
+/** What Metro resolves an asset import to. */
+export default 1;
