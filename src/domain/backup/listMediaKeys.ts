@@ -12,7 +12,7 @@ export async function listMediaKeys(
   const addProgress = createProgressCounter(reportProgress, countRecords(records));
   for (const collection of COLLECTION_NAMES) {
     for (const batch of splitIntoBatches<RecordOf<CollectionName>>(records[collection])) {
-      for (const key of batch.flatMap(getMediaKeys)) keys.add(key);
+      for (const key of batch.flatMap((record) => getMediaKeys(collection, record))) keys.add(key);
       await addProgress(batch.length);
     }
   }

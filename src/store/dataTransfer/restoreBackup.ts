@@ -51,7 +51,7 @@ async function planImages(
   for (const { collection, record } of backupRecords) {
     const isChanged = changedKeys.has(`${collection}:${record.id}`);
     const winner = isChanged ? record : database.getEntry({ collection, id: record.id })?.record;
-    for (const key of winner ? getMediaKeys(winner) : []) {
+    for (const key of winner ? getMediaKeys(collection, winner) : []) {
       if ((await services.mediaStore.get(key)) !== null) continue;
       const image = backup.images.get(key);
       if (image) imagePlan.images.push(image);

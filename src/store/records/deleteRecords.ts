@@ -45,7 +45,7 @@ export function deleteRecords(services: Services, references: readonly RecordRef
       updatedAt: getNextUpdatedAt(services.clock.now(), record.updatedAt),
       record: null,
       syncScope: null,
-      retainedMediaKeys: getMediaKeys(record),
+      retainedMediaKeys: getMediaKeys(collection, record),
     }));
     await database.write(tombstones);
 

@@ -51,7 +51,7 @@ function mergeRemoteVersion(
   if (localEntry.syncScope !== syncScope) return null;
   if (version.record) return { ...version, syncScope };
   const retainedMediaKeys = localEntry.record
-    ? getMediaKeys(localEntry.record)
+    ? getMediaKeys(localEntry.collection, localEntry.record)
     : localEntry.retainedMediaKeys;
   return { ...version, syncScope, retainedMediaKeys };
 }

@@ -1,10 +1,13 @@
+import { zipSync } from 'fflate';
+
 import type { BackupRecords } from '@/domain/backup/backupFormat';
 import { readBackupFile } from '@/domain/backup/readBackupFile';
 import { FreeLimitError } from '@/domain/records/freeLimits';
 
 import { createFakeServices, type FakeServices } from '../../../../dev/fakes/createFakeServices';
+import { MemoryFile } from '../../../../dev/fakes/MemoryFile';
 import { seedRecords } from '../../../../dev/seedRecords';
-import { createArchiveFile, ignoreProgress } from '../../../../test/fixtures/backups';
+import { createArchiveFile, createJsonFile, ignoreProgress } from '../../../../test/fixtures/backups';
 import {
   createBodyFixture,
   createGearFixture,
@@ -65,6 +68,17 @@ describe('restoreBackup', () => {
     await restoreArchive({ gear: [tripod] });
     await expect(restoreArchive({ gear: [tripod] })).resolves.toMatchObject({ changes: [], imageCount: 0 });
     expect(await loadRecords(services, 'gear')).toEqual([tripod]);
+  });
+
+  it('writes no file for a media key in an unknown field', async () => {
+    const session = { ...createSessionFixture(), uri: '../outside.jpg', thumbnailKey: null };
+    const archive = zipSync({
+      'fieldstop.json': (await createJsonFile({ sessions: [session] })).getBytes(),
+      'media/../outside.jpg': new Uint8Array([1]),
+    });
+    const backup = await readBackupFile(new MemoryFile(archive), ignoreProgress);
+    await restoreBackup(services, backup, ignoreProgress);
+    expect([...services.mediaStore.urisByKey.keys()]).toEqual([]);
   });
 
   it('keeps a later local edit', async () => {
