@@ -32,6 +32,7 @@ export const photoSchema = entitySchema.extend({
   takenAt: z
     .string()
     .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d$/)
+    .refine((takenAt) => !Number.isNaN(Date.parse(`${takenAt}Z`)), 'Invalid date or time')
     .nullable(),
   shutterS: positiveNumberSchema.nullable(),
   aperture: positiveNumberSchema.nullable(),

@@ -5,7 +5,7 @@ import { timestampSchema } from '@/types/common';
 
 import { type Backup, BACKUP_FORMAT_NAME, BACKUP_FORMAT_VERSION, type BackupRecords } from './backupFormat';
 import type { ProduceChunks } from './files';
-import { assertWithinSizeLimit } from './limits';
+import { assertWithinSizeLimit, MAX_RECORD_LENGTH } from './limits';
 import { createProgressCounter, type ReportProgress, scaleProgress } from './progress';
 import { TransferError } from './TransferError';
 
@@ -88,6 +88,9 @@ async function validateCollection(
         key: 'dataTransfer.error.invalidRecord',
         params: { ...params, ...describeIssue(result.error, value) },
       });
+    }
+    if (JSON.stringify(value).length > MAX_RECORD_LENGTH) {
+      throw new TransferError({ key: 'dataTransfer.error.recordTooLarge', params });
     }
     if (ids.has(result.data.id)) throw new TransferError({ key: 'dataTransfer.error.duplicateId', params });
     ids.add(result.data.id);

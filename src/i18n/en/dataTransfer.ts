@@ -162,6 +162,7 @@ export const dataTransfer = {
     newerVersion: 'A newer version of Fieldstop made this backup. Update the app, then restore it.',
     invalidField: 'The backup’s “%{field}” is missing or not valid: %{value}',
     invalidRecord: 'In “%{collection}”, record %{position} has a missing or invalid “%{field}”: %{value}',
+    recordTooLarge: 'In “%{collection}”, record %{position} is too large to store.',
     duplicateId: 'In “%{collection}”, record %{position} has the same id as an earlier one.',
     truncatedArchive: 'This ZIP is cut short or damaged. Copy or download it again.',
     damagedEntry:

@@ -115,6 +115,18 @@ describe('refused files', () => {
     await expect(result).rejects.toMatchObject(toRefusal('duplicateId', { position: 2 }));
   });
 
+  it('refuses a record that is too large for a storage row', async () => {
+    const result = readWithChanges({ records: { gear: [createGearFixture({ notes: 'x'.repeat(2e6) })] } });
+    await expect(result).rejects.toMatchObject(toRefusal('recordTooLarge', { position: 1 }));
+  });
+
+  it('refuses a photo whose takenAt is not a date', async () => {
+    const photos = [createPhotoFixture({ takenAt: '2027-13-45T99:00:00' })];
+    await expect(readWithChanges({ records: { photos } })).rejects.toMatchObject(
+      toRefusal('invalidRecord', { field: 'takenAt' }),
+    );
+  });
+
   it('refuses a file above the size limit after reading only its signature', async () => {
     const readRange = jest.fn(async () => new TextEncoder().encode('{   '));
     const result = readBackupFile({ byteLength: 100e6 + 1, readRange }, ignoreProgress);
