@@ -7,10 +7,17 @@ const AMBIGUOUS_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_PATTERN = /^[1-9]\d{0,2}(?:[.,]\d{2,3})*[.,]\d{3}$/;
 /** Multiplier suffixes, such as `1.2k`, are refused because ignoring them would change the value. */
 const MULTIPLIER_PATTERN = /\dk$/i;
+/** A space or an apostrophe between digits that is not a group separator, as in `12 50`. */
+const MISGROUPED_PATTERN = /\d[\s'’]+(?!(?:\d\d[\s'’]+)*\d{3}(?!\d))\d/;
+/** The point of an abbreviation, as in `Rs. 500` or `500 kr.`. */
+const ABBREVIATION_POINT_PATTERN = /([a-z])\.(?=\s|$)/gi;
+/** `Rs.500` can mean 500 or 0.5. */
+const AMBIGUOUS_POINT_PATTERN = /[a-z]\.\d/i;
 
-function removeSpacing(text: string): string {
+function toCompactText(text: string): string {
   return text
     .normalize('NFKC')
+    .replace(ABBREVIATION_POINT_PATTERN, '$1')
     .replace(/[\s'’]/g, '')
     .replace(/[−–]/g, '-');
 }
@@ -29,9 +36,10 @@ function findDecimalIndex(digits: string, decimalSeparator: DecimalSeparator): n
  * An ambiguous value, such as `1,299`, follows `decimalSeparator`.
  */
 export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): number | null {
-  const compactText = removeSpacing(text);
+  const compactText = toCompactText(text);
   const match = NUMBER_PATTERN.exec(compactText);
   if (!match || MULTIPLIER_PATTERN.test(compactText)) return null;
+  if (MISGROUPED_PATTERN.test(text) || AMBIGUOUS_POINT_PATTERN.test(text)) return null;
 
   const [, outerSign, innerSign, digits = ''] = match;
   const decimalIndex = findDecimalIndex(digits, decimalSeparator);
@@ -46,7 +54,7 @@ export function parseDecimal(text: string, decimalSeparator: DecimalSeparator): 
 
 /** True when `text` has one separator before exactly three digits, so that its value depends on the locale. */
 export function isAmbiguousDecimal(text: string): boolean {
-  return AMBIGUOUS_PATTERN.test(NUMBER_PATTERN.exec(removeSpacing(text))?.[3] ?? '');
+  return AMBIGUOUS_PATTERN.test(NUMBER_PATTERN.exec(toCompactText(text))?.[3] ?? '');
 }
 
 /** Reads a decimal, a fraction (`1/250`, `-2/3`) or a mixed number (`+1 1/3`). */

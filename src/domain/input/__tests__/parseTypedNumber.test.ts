@@ -17,7 +17,12 @@ describe('parseDecimal', () => {
     ['1.299,50', 1299.5],
     ['1’299.50', 1299.5],
     ['1,29,999', 129999],
+    ['1 29 999', 129999],
     ['€1299', 1299],
+    ['Rs. 500', 500],
+    ['kr. 1.299,50', 1299.5],
+    ['$.50', 0.5],
+    ['f/.95', 0.95],
     ['1299 zł', 1299],
     ['f/2.8', 2.8],
     ['F2,8', 2.8],
@@ -33,6 +38,14 @@ describe('parseDecimal', () => {
   });
 
   it.each(['', 'abc', '1.2.3', '12,34,5', '24-70', '1e5', '1.2k', '1.2K', '5,.5'])('refuses "%s"', (text) => {
+    expect(parseDecimal(text, '.')).toBeNull();
+  });
+
+  it.each(['12 50', '24 70', "1'5"])('refuses "%s", whose digits are not in groups of three', (text) => {
+    expect(parseDecimal(text, '.')).toBeNull();
+  });
+
+  it.each(['Rs.500', 'f.8'])('refuses "%s", whose point can end the prefix or start a fraction', (text) => {
     expect(parseDecimal(text, '.')).toBeNull();
   });
 
@@ -77,6 +90,7 @@ it.each([
   ['4 min', 240],
   ['2 min 30 s', 150],
   ['4 ms', null],
+  [`1'30"`, null],
 ])('parseShutterSpeed reads %s', (text, expected) => {
   expect(parseShutterSpeed(text, '.')).toBe(expected);
 });
