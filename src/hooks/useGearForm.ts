@@ -47,7 +47,8 @@ export function useGearForm(item: GearItem | GearDraft) {
 
   async function storeFields(fields: GearFields): Promise<void> {
     if ('id' in item) {
-      const initialFields = schema.safeParse(defaultValues).data ?? {};
+      // Parsing fails when a stored value, from a photo or a backup, is outside the range of its field.
+      const initialFields = schema.safeParse(defaultValues).data ?? item;
       await updateRecord(services, 'gear', item.id, getChangedFields(initialFields, fields));
       return;
     }

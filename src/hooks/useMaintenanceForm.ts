@@ -4,6 +4,7 @@ import type { z } from 'zod/v3';
 import { MONEY_RANGE } from '@/domain/gear/gearForm';
 import { createNumberField, createTextField, MAX_NOTES_LENGTH } from '@/domain/input/fieldSchemas';
 import { formatDecimalInput } from '@/domain/input/parseTypedNumber';
+import { getChangedFields } from '@/domain/records/getChangedFields';
 import { getLocalDate } from '@/domain/time/timeZone';
 import { addRecord, updateRecord } from '@/store/records/editRecords';
 import { maintenanceEventSchema, type MaintenanceEvent } from '@/types/gear';
@@ -38,7 +39,8 @@ export function useMaintenanceForm(gearId: string, event: MaintenanceEvent | und
       note: event?.note ?? '',
     },
   });
-  const allowLeaving = useDiscardPrompt(formState.isDirty);
+  const { isDirty, defaultValues } = formState;
+  const allowLeaving = useDiscardPrompt(isDirty);
 
   function leave() {
     allowLeaving();
@@ -47,7 +49,9 @@ export function useMaintenanceForm(gearId: string, event: MaintenanceEvent | und
 
   const [save, isSaving] = useAsyncAction(
     handleSubmit(async (fields) => {
-      if (event) await updateRecord(services, 'maintenance', event.id, fields);
+      const initialFields = schema.safeParse(defaultValues).data ?? event ?? {};
+      if (event)
+        await updateRecord(services, 'maintenance', event.id, getChangedFields(initialFields, fields));
       else await addRecord(services, 'maintenance', { ...fields, gearId });
       leave();
     }),

@@ -64,6 +64,15 @@ describe('form', () => {
     ]);
   });
 
+  it('clears a stored value that is outside the range of its field', async () => {
+    const lens = createLensFixture({ maxFNumber: 256 });
+    const { services } = await renderApp(`/gear/edit?id=${lens.id}`, { records: { gear: [lens] } });
+    await typeText('Narrowest aperture', '');
+    await press('Save');
+    const [savedLens] = await loadRecords(services, 'gear');
+    expect(savedLens?.maxFNumber).toBeUndefined();
+  });
+
   it('shows an error at a negative value', async () => {
     await renderApp('/gear/edit');
     await typeText('Current value', '-5');
@@ -152,6 +161,17 @@ describe('maintenance', () => {
     await typeText('Cost', '120,50');
     await press('Save');
     expect(screen.getByText('Maintenance · €165.50 in total')).toBeVisible();
+  });
+
+  it('keeps a field that sync changed while the editor was open', async () => {
+    const { services } = await renderSampleGear('/gear/x-t5');
+    await press(/Cleaning/);
+    await act(() => updateRecord(services, 'maintenance', 'sensor-clean', { note: 'Synced' }));
+    await typeText('Cost', '60');
+    await press('Save');
+    expect(await loadRecords(services, 'maintenance')).toContainEqual(
+      expect.objectContaining({ note: 'Synced', cost: 60 }),
+    );
   });
 
   it('deletes an entry from its editor', async () => {
