@@ -4,7 +4,7 @@ import type { Services } from '@/services/Services';
 
 import { defineStore } from './defineStore';
 import type { Deletion } from './records/deleteRecords';
-import { updateRecord } from './records/editRecords';
+import { loadRecords, updateRecord } from './records/editRecords';
 
 export const ATTACHMENT_FIELDS = ['photos', 'receipts'] as const;
 
@@ -54,6 +54,7 @@ async function storeAttachment(
 ): Promise<void> {
   const resizedImage = await services.imageResizer.resizeToJpeg(uri, IMAGE_OPTIONS);
   const key = await services.mediaStore.put(resizedImage.uri);
+  await services.documents.removeTemporaryFile(resizedImage.uri).catch(services.logError);
   try {
     await updateRecord(services, 'gear', gearId, (item) => ({ [field]: [...item[field], key] }));
   } catch (error) {
@@ -83,7 +84,7 @@ export async function attachImages(
   return failedAttachments;
 }
 
-/** Removes `key` from the item. Its file stays until `finalize`. */
+/** Removes `key` from the item. Its file stays until `finalize`, and permanently if sync brings `key` back first. */
 export async function detachImage(
   services: Services,
   gearId: string,
@@ -98,9 +99,12 @@ export async function detachImage(
   return {
     async undo() {
       await updateRecord(services, 'gear', gearId, (item) => ({
-        [field]: [...item[field].slice(0, index), key, ...item[field].slice(index)],
+        [field]: [...new Set([...item[field].slice(0, index), key, ...item[field].slice(index)])],
       }));
     },
-    finalize: () => services.mediaStore.remove(key),
+    async finalize() {
+      const item = (await loadRecords(services, 'gear')).find(({ id }) => id === gearId);
+      if (!item?.[field].includes(key)) await services.mediaStore.remove(key);
+    },
   };
 }
