@@ -26,7 +26,7 @@ interface DevicePositionState {
   start(): Promise<void>;
 }
 
-export const getDevicePositionStore = defineStore((services) =>
+export const getDevicePositionStore = defineStore((services, isDiscarded) =>
   createStore<DevicePositionState>((set, get) => {
     const { positioning, clock } = services;
     const selectionStore = getLocationSelectionStore(services);
@@ -55,6 +55,7 @@ export const getDevicePositionStore = defineStore((services) =>
       // Keeping a nearby location keeps its cached forecast during an offline walk.
       if (!position || (lastLocation && isNearby(lastLocation, position))) return;
       const location = await resolveLocation(await loadCities(services), position, clock.getTimeZone());
+      if (isDiscarded()) return;
       // The user can have chosen another location while the position was being read.
       await selectionStore.getState().update(({ followsDevice }) => (followsDevice ? { location } : {}));
     }

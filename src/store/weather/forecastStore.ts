@@ -26,7 +26,7 @@ interface ForecastState {
   load(coordinates: Coordinates, fetchPolicy: FetchPolicy): Promise<void>;
 }
 
-export const getForecastStore = defineStore(({ forecast, storage, clock, logError }) =>
+export const getForecastStore = defineStore(({ forecast, storage, clock, logError }, isDiscarded) =>
   createStore<ForecastState>((set, get) => {
     const cacheReads = new Map<string, Promise<ForecastCache | null>>();
 
@@ -56,7 +56,7 @@ export const getForecastStore = defineStore(({ forecast, storage, clock, logErro
       try {
         const cache = { lat, lon, hours: await forecast.get(lat, lon), fetchedAt: clock.now() };
         setEntry(key, { cache, isFetching: false, failure: null });
-        await writeForecastCache(storage, cache).catch(logError);
+        if (!isDiscarded()) await writeForecastCache(storage, cache).catch(logError);
       } catch (error) {
         logError(error);
         const failure = error instanceof ForecastError ? error.reason : 'unreachable';
