@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
+import { useMediaUri } from '@/hooks/useMediaUri';
 import { usePhotoGear } from '@/hooks/usePhotoGear';
 import { useIsPro, useRequirePro } from '@/hooks/usePro';
 import { useReviewedPhoto } from '@/hooks/useReviewedPhoto';
@@ -63,6 +64,8 @@ export function PhotoReview({ analysedPhoto, session, onPickAnother }: PhotoRevi
       showToast({ message: t('photo.gallery.added') });
     }
   });
+  const storedImageUri = useMediaUri(storedPhoto?.uri);
+  const [addImage, isAddingImage] = useAsyncAction(store);
   const retryDestination = session || !isPro ? 'session' : 'gallery';
   const isInGallery = storedPhoto !== undefined && (isPro || !storedPhoto.isSessionOnly);
 
@@ -113,6 +116,13 @@ export function PhotoReview({ analysedPhoto, session, onPickAnother }: PhotoRevi
             isLoading: isAdding,
             onPress: () => addPhoto(retryDestination),
           }}
+        />
+      )}
+      {storedPhoto?.uri && storedImageUri === null && (
+        <Banner
+          title={t('photo.imageElsewhere.title')}
+          message={t('photo.imageElsewhere.message')}
+          action={{ label: t('photo.imageElsewhere.add'), isLoading: isAddingImage, onPress: addImage }}
         />
       )}
       <PhotoExposure photo={photo} />

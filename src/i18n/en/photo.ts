@@ -90,6 +90,11 @@ export const photo = {
     storedMessage: 'Its settings are kept. Import the same file again to add the image.',
     importAgain: 'Import again',
   },
+  imageElsewhere: {
+    title: 'You already have this photo’s details',
+    message: 'Its image isn’t on this phone yet.',
+    add: 'Add image',
+  },
   batch: {
     title: 'Import photos',
     progress: 'Importing %{number} of %{total}',

@@ -1,7 +1,9 @@
+import { createSequentialWriter, readChunks } from '@/domain/backup/files';
 import type { Services } from '@/services/Services';
 import type { Photo, PhotoDraft } from '@/types/photo';
 
 import { loadEntitlement } from '../entitlementStore';
+import { invalidateMediaUris } from '../mediaRevisionStore';
 import { addRecord, loadRecords, updateRecord } from '../records/editRecords';
 import { getRecordDatabase } from '../records/RecordDatabase';
 
@@ -16,11 +18,13 @@ async function removeFiles({ mediaStore }: Services, { uri, thumbnailKey }: Phot
   for (const key of [uri, thumbnailKey]) if (key !== null) await mediaStore.remove(key);
 }
 
+/** Resolves to undefined for a format that the device cannot decode, which is stored without a thumbnail. */
+function createThumbnail({ imageResizer, logError }: Services, sourceUri: string) {
+  return imageResizer.resizeToJpeg(sourceUri, THUMBNAIL_OPTIONS).catch(logError);
+}
+
 async function storeThumbnail(services: Services, sourceUri: string): Promise<Omit<PhotoFiles, 'uri'>> {
-  // A format that the device cannot decode is stored without a thumbnail.
-  const thumbnail = await services.imageResizer
-    .resizeToJpeg(sourceUri, THUMBNAIL_OPTIONS)
-    .catch(services.logError);
+  const thumbnail = await createThumbnail(services, sourceUri);
   if (!thumbnail) return { thumbnailKey: null };
   const thumbnailKey = await services.mediaStore.put(thumbnail.uri);
   await services.documents.removeTemporaryFile(thumbnail.uri).catch(services.logError);
@@ -40,13 +44,35 @@ async function storeFiles(services: Services, sourceUri: string): Promise<PhotoF
   }
 }
 
+async function copyToMediaFile({ imageSource, documents }: Services, sourceUri: string, key: string) {
+  const file = await imageSource.openFile(sourceUri);
+  await documents.writeMediaFile(key, (sink) => readChunks(file, createSequentialWriter(sink)));
+}
+
+/**
+ * Writes the files of a record that arrived without them, by sync or in a JSON export. New keys would make the
+ * files on other devices unreachable. The original is last, because its absence is what allows a retry.
+ */
+async function storeMissingFiles(
+  services: Services,
+  originalKey: string,
+  thumbnailKey: string | null,
+  sourceUri: string,
+): Promise<void> {
+  const thumbnail = thumbnailKey && (await createThumbnail(services, sourceUri));
+  if (thumbnail) await copyToMediaFile(services, thumbnail.uri, thumbnailKey);
+  await copyToMediaFile(services, sourceUri, originalKey);
+  if (thumbnail) await services.documents.removeTemporaryFile(thumbnail.uri).catch(services.logError);
+  invalidateMediaUris(services);
+}
+
 export function findDuplicatePhoto(photos: readonly Photo[], { fingerprint }: PhotoDraft): Photo | undefined {
   return fingerprint === undefined ? undefined : photos.find((photo) => photo.fingerprint === fingerprint);
 }
 
 /**
  * Stores `draft` with the file at `sourceUri`. When the file cannot be copied, the record is stored with `uri`
- * null, and storing the same file again completes that record. A duplicate of a complete record changes nothing.
+ * null, and storing the same file again completes that record. A duplicate of a stored file changes nothing.
  */
 export async function storePhoto(
   services: Services,
@@ -54,7 +80,12 @@ export async function storePhoto(
   sourceUri: string,
 ): Promise<{ photo: Photo; isDuplicate: boolean }> {
   const existingPhoto = findDuplicatePhoto(await loadRecords(services, 'photos'), draft);
-  if (existingPhoto?.uri) return { photo: existingPhoto, isDuplicate: true };
+  if (existingPhoto?.uri) {
+    const { uri, thumbnailKey } = existingPhoto;
+    const hasFile = (await services.mediaStore.get(uri)) !== null;
+    if (!hasFile) await storeMissingFiles(services, uri, thumbnailKey, sourceUri);
+    return { photo: existingPhoto, isDuplicate: hasFile };
+  }
 
   const isSessionOnly = (await loadEntitlement(services)).pro ? undefined : true;
   // A draft that was stored and then deleted has a tombstone under its id.

@@ -149,6 +149,20 @@ describe('Add to gallery', () => {
     expect(screen.getByRole('button', { name: 'View in gallery' })).toBeVisible();
   });
 
+  it('adds the image to a record that has no file on this device', async () => {
+    const { services } = await renderApp('/import', { isPro: true });
+    await pickPhotos(services, {});
+    await press('Add to gallery');
+    await services.mediaStore.removeAll();
+    await restartApp(services, '/import');
+    await pickPhotos(services, {});
+
+    await press('Add image');
+
+    expect(services.mediaStore.urisByKey.size).toBe(2);
+    expect(screen.queryByText('Add image')).toBeNull();
+  });
+
   it('offers a retry when the image could not be stored', async () => {
     const { services } = await renderApp('/import', { isPro: true });
     await pickPhotos(services, {});

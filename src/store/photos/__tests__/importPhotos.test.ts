@@ -62,6 +62,16 @@ it('skips a duplicate, whatever its file name', async () => {
   expect(services.mediaStore.urisByKey.size).toBe(2);
 });
 
+it('stores the files of a record that has none on this device, under the same keys', async () => {
+  await runImport([addImage()]);
+  const [photo] = await loadPhotos();
+  await services.mediaStore.removeAll();
+
+  expect(await runImport([addImage()])).toMatchObject([{ status: 'imported' }]);
+  expect(await loadPhotos()).toEqual([photo]);
+  expect(new Set(services.mediaStore.urisByKey.keys())).toEqual(new Set([photo?.uri, photo?.thumbnailKey]));
+});
+
 it('imports a file again after its photo was deleted', async () => {
   await runImport([addImage()]);
   await deleteRecords(
