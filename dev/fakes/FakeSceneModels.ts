@@ -14,6 +14,7 @@ const IMAGENET_VALLEY_INDEX = 980;
 export class FakeSceneModels implements SceneModels {
   image: SceneImage = {
     pixels: new Uint8Array(SCENE_IMAGE_SIZE * SCENE_IMAGE_SIZE * 3).fill(128),
+    centerPixels: new Uint8Array(SCENE_IMAGE_SIZE * SCENE_IMAGE_SIZE * 3).fill(128),
     aspectRatio: 1.5,
   };
   /** ImageNet classes that share the classifier's probability equally. */

@@ -1,6 +1,9 @@
 import type { RawImageData } from 'jpeg-js';
 
+import { computeCenterSquare } from '@/domain/scene/computeCenterSquare';
 import { SCENE_IMAGE_SIZE, type SceneImage } from '@/domain/scene/types';
+
+type RgbImage = RawImageData<Uint8Array>;
 
 /** Weights of the source pixels that a triangle filter combines into the target pixel `targetIndex`. */
 function computeFilterTaps(targetIndex: number, sourceSize: number): { index: number; weight: number }[] {
@@ -26,11 +29,17 @@ function getStoredPosition(x: number, y: number, orientation: number): [number, 
   return [isColumnFlipped ? lastIndex - column : column, isRowFlipped ? lastIndex - row : row];
 }
 
-/** Scales and rotates an RGB image, which the phone's native resizer does in the app. */
-export function createSceneImage(
-  { width, height, data }: RawImageData<Uint8Array>,
-  orientation: number,
-): SceneImage {
+function cropCenterSquare({ width, height, data }: RgbImage): RgbImage {
+  const { left, top, size } = computeCenterSquare(width, height);
+  const squareData = new Uint8Array(size * size * 3);
+  for (let row = 0; row < size; row++) {
+    const rowOffset = ((top + row) * width + left) * 3;
+    squareData.set(data.subarray(rowOffset, rowOffset + size * 3), row * size * 3);
+  }
+  return { width: size, height: size, data: squareData };
+}
+
+function scaleUpright({ width, height, data }: RgbImage, orientation: number): Uint8Array<ArrayBuffer> {
   const columnTaps = Array.from({ length: SCENE_IMAGE_SIZE }, (_, index) => computeFilterTaps(index, width));
   const rowTaps = Array.from({ length: SCENE_IMAGE_SIZE }, (_, index) => computeFilterTaps(index, height));
   const pixels = new Uint8Array(SCENE_IMAGE_SIZE * SCENE_IMAGE_SIZE * 3);
@@ -49,5 +58,15 @@ export function createSceneImage(
       }
     }
   }
-  return { pixels, aspectRatio: orientation >= 5 ? height / width : width / height };
+  return pixels;
+}
+
+/** Crops, scales and rotates `image`, which native code does in the app. */
+export function createSceneImage(image: RgbImage, orientation: number): SceneImage {
+  const { width, height } = image;
+  return {
+    pixels: scaleUpright(image, orientation),
+    centerPixels: scaleUpright(cropCenterSquare(image), orientation),
+    aspectRatio: orientation >= 5 ? height / width : width / height,
+  };
 }

@@ -20,6 +20,10 @@ describe('createSceneImage', () => {
     expect(createSceneImage(STORED_IMAGE, orientation).pixels[(y * SCENE_IMAGE_SIZE + x) * 3]).toBe(255);
   });
 
+  it('excludes the sides of a wide photo from centerPixels', () => {
+    expect(createSceneImage(STORED_IMAGE, 1).centerPixels.every((value) => value === 0)).toBe(true);
+  });
+
   it('inverts the aspect ratio of a rotated photo', () => {
     expect(createSceneImage(STORED_IMAGE, 6).aspectRatio).toBe(0.5);
   });

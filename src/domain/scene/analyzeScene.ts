@@ -6,7 +6,7 @@ import { computeLuminance } from './luminance';
 import { measureLight, type LightMeasurement } from './measureLight';
 import { measureStructure } from './measureStructure';
 import { rankLabels, type SceneCandidate } from './rankLabels';
-import { scoreClasses } from './scoreClasses';
+import { scoreClasses, scoreMoonResemblance } from './scoreClasses';
 import type { SceneImage, SceneRuntime } from './types';
 
 export const SCENE_STAGES = ['readingPhoto', 'measuringLight', 'loadingModels', 'findingSubject'] as const;
@@ -43,11 +43,12 @@ async function runModels(
   const faceDetector = await runtime.loadModel('faceDetector');
   await enterStage('findingSubject');
   const [[logitBuffer], face] = await Promise.all([
-    classifier.run(image.pixels),
+    classifier.run(image.centerPixels),
     detectFace(faceDetector, image),
   ]);
   if (!logitBuffer) throw new Error('classifier must return 1 output: logits');
-  return { classShares: scoreClasses(new Uint8Array(logitBuffer)), face };
+  const logits = new Uint8Array(logitBuffer);
+  return { classShares: scoreClasses(logits), moonResemblance: scoreMoonResemblance(logits), face };
 }
 
 /**
@@ -75,8 +76,8 @@ export async function analyzeScene(
   const structure = measureStructure(luminance, image.aspectRatio);
 
   try {
-    const { classShares, face } = await runModels(runtime, image, enterStage);
-    const candidates = rankLabels({ classShares, face, structure, ev100, focal35Mm });
+    const { classShares, moonResemblance, face } = await runModels(runtime, image, enterStage);
+    const candidates = rankLabels({ classShares, moonResemblance, face, structure, ev100, focal35Mm });
     return { ev100, metadata, light: measureLight(image, luminance, face), candidates, modelError: null };
   } catch (error) {
     if (error instanceof AnalysisCancelledError) throw error;

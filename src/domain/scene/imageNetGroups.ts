@@ -25,7 +25,8 @@ export const IMAGENET_GROUPS: Record<string, ImageNetGroup> = {
     shares: { macro: 0.6 },
     classes: '111-113 118 489 585 600 645 678 680 713 724 739 750 773 784 856 884 972',
   },
-  produce: { shares: { food: 0.75, macro: 0.25 }, classes: '937-946 949-958 988 999' },
+  produce: { shares: { food: 0.75, macro: 0.25 }, classes: '937-944 946 949-953 955 958 988 999' },
+  flowerLikeProduce: { shares: { food: 0.5, macro: 0.5 }, classes: '945 954 956 957' },
   dishes: { shares: { food: 1 }, classes: '924-936 960-970' },
   kitchenware: {
     shares: { food: 0.7 },
@@ -35,16 +36,15 @@ export const IMAGENET_GROUPS: Record<string, ImageNetGroup> = {
   scenery: { shares: { landscape: 1 }, classes: '959 971 973 975-981 985' },
   outdoorObjects: {
     shares: { landscape: 0.7 },
-    classes: '411 418 461 473 647 650 673 704 808 826 913 914 974',
+    classes: '411 418 461 473 650 673 704 808 826 913 914 974',
   },
   structuresInScenery: {
     shares: { landscape: 0.5, architecture: 0.5 },
-    classes: '426 438 450 501 526 537 563 581 717 756 854 901 916',
+    classes: '426 438 450 501 526 537 563 581 717 719 756 854 901 916',
   },
   buildings: {
     shares: { architecture: 1 },
-    classes:
-      '407 422 443 484 498 499 539 625 664 669 683 688 699 707 719 728 744 822 833 840 859 874 885 889',
+    classes: '407 422 443 484 498 499 539 625 664 669 683 688 699 707 728 744 822 833 840 859 874 885 889',
   },
   buildingDetails: {
     shares: { architecture: 0.6 },
@@ -53,19 +53,20 @@ export const IMAGENET_GROUPS: Record<string, ImageNetGroup> = {
   vehicles: {
     shares: { vehicle: 1 },
     classes:
-      '404-406 408 409 437 467 469 476 480 511 512 536 548 555 556 562 566 570 576 582 587 596 610 626 628 629 655 657 662 666 671 676 686 706 718 735 752 758 780 804 813 818 821 830 848 857 865 867 868 875 896',
+      '404-406 408 409 437 467 469 476 480 485 511 512 536 548 555 556 562 566 570 576 582 587 596 610 626 628 629 655 657 662 666 671 676 686 695 706 718 735 752 758 780 804 813 818 821 830 848 857 865 867 868 875 896',
   },
   boatsAndCarts: {
     shares: { vehicle: 0.6, landscape: 0.3 },
-    classes: '485 604 613 691 695 725 781 815 834 872 909 915',
+    classes: '604 613 691 725 781 815 834 872 909 915',
   },
-  sportVehicles: { shares: { sport: 0.6, vehicle: 0.4 }, classes: '445 519 574 672 702 803 871 881' },
+  sportVehicles: { shares: { sport: 0.6, vehicle: 0.4 }, classes: '445 672 702 803 871 881' },
+  motorsport: { shares: { vehicle: 0.75, sport: 0.25 }, classes: '519 574' },
   sports: {
     shares: { sport: 1 },
     classes:
-      '417 423 430 431 451 457 523 538 544 561 575 603 616 694 703 723 747 748 753 769 771 782 796 806 853 891 982',
+      '417 423 430 431 434 451 457 523 538 544 561 575 603 616 694 703 723 747 748 753 769 771 782 796 806 853 891 982',
   },
-  swimwear: { shares: { portrait: 0.5, sport: 0.5 }, classes: '434 446 611 639 640 802 843 844 984' },
+  swimwear: { shares: { portrait: 0.5, sport: 0.5 }, classes: '446 611 639 640 802 843 844 984' },
   clothingAndAccessories: {
     shares: { portrait: 0.9 },
     classes:
@@ -77,3 +78,10 @@ export const IMAGENET_GROUPS: Record<string, ImageNetGroup> = {
       '402 403 415 420 421 432 433 448 487 488 514 517 547 552 559 567 571 594 644 651 684 700 760 777 820 876 880 890',
   },
 };
+
+/**
+ * ImageNet has no Moon, so the classifier reports several round or luminous objects at once: jellyfish,
+ * nematode, balloon, golf ball, gong, matchstick, Petri dish, ping-pong ball, planetarium, radio telescope,
+ * spotlight and bubble.
+ */
+export const MOON_LIKE_CLASSES = '108 112 418 575 578 645 713 723 728 756 819 972';

@@ -6,9 +6,11 @@ const SIZE = SCENE_IMAGE_SIZE;
 /** Luminance patterns that ImageNet has no class for. */
 export interface SceneStructure {
   medianLuma: number;
+  /** The lower quartile of the luma. */
+  backgroundLuma: number;
   /** Fraction of the grid cells in the upper part of the frame that contain a star. */
   starCoverage: number;
-  /** Fraction of pixels whose luma is close to the lower quartile: high for a plain sky. */
+  /** Fraction of pixels whose luma is close to `backgroundLuma`: high for a plain sky. */
   backgroundFraction: number;
   /** 1 when the brightest pixels form one filled circle; lower when they are scattered or elongated. */
   discCompactness: number;
@@ -103,6 +105,7 @@ export function measureStructure({ luma, histogram }: Luminance, aspectRatio: nu
   const discThreshold = backgroundLuma + Math.max(MIN_DISC_CONTRAST, (peakLuma - backgroundLuma) * 0.4);
   return {
     medianLuma,
+    backgroundLuma,
     starCoverage: measureStarCoverage(luma),
     backgroundFraction: getLumaFraction(
       histogram,

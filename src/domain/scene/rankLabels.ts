@@ -13,6 +13,8 @@ export interface CaptureData {
 export interface SceneSignals extends CaptureData {
   /** From `scoreClasses`. */
   classShares: LabelWeights;
+  /** From `scoreMoonResemblance`. */
+  moonResemblance: number;
   face: FaceDetection;
   structure: SceneStructure;
 }
@@ -23,7 +25,7 @@ export interface SceneCandidate {
 }
 
 /** Log-odds per unit of log share. */
-const CLASSIFIER_WEIGHT = 5.5;
+const CLASSIFIER_WEIGHT = 6.5;
 /** The top share in a photo where the classifier recognises nothing. */
 const NEUTRAL_SHARE = 0.2;
 /** Log-odds of "none of the labels", which lowers every confidence when no evidence is strong. */
@@ -31,43 +33,56 @@ const UNKNOWN_LOG_ODDS = 0;
 /** Understates the confidence on purpose: asking for the subject costs one tap, and a wrong subject misleads. */
 const CONFIDENCE_TEMPERATURE = 2;
 
+/** Log-odds before any evidence. They offset how well ImageNet's classes cover each label. */
+const LABEL_PRIORS: Record<SceneLabel, number> = {
+  portrait: 0,
+  wildlife: 1,
+  pet: 1,
+  sport: 0.5,
+  vehicle: 1,
+  landscape: 0.5,
+  architecture: 1,
+  macro: 1.5,
+  food: 1,
+  nightSky: -5,
+  moon: -5,
+};
+
 /** 0 at `zeroAt`, 1 at `oneAt`, linear between and constant outside. */
 function computeRamp(value: number, zeroAt: number, oneAt: number): number {
   return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
 }
 
-function weighClasses({ classShares }: SceneSignals): LabelWeights {
+function weighClasses({ classShares, moonResemblance }: SceneSignals): LabelWeights {
   const toLogOdds = (share = 0) => CLASSIFIER_WEIGHT * Math.log(share / NEUTRAL_SHARE);
   return {
     ...Object.fromEntries(SCENE_LABELS.map((label) => [label, toLogOdds(classShares[label])])),
-    // The class-count correction is too strong for animals, which the classifier rarely reports by mistake.
-    pet: toLogOdds(classShares.pet) + 1,
-    wildlife: toLogOdds(classShares.wildlife) + 0.5,
     // ImageNet has neither label. The classifier sees most night skies as scenery.
     nightSky: Math.max(0, toLogOdds(classShares.landscape)),
-    moon: 0,
+    moon: 6 * computeRamp(moonResemblance, 1, 3),
   };
 }
 
 function weighFace({ face }: SceneSignals): LabelWeights {
   const presence = computeRamp(face.probability, 0.45, 0.8);
   const closeness = computeRamp(Math.sqrt(Math.abs(face.width * face.height)), 0.04, 0.15);
-  return { portrait: presence * (4 + 6 * closeness) - 1, sport: 3 * presence * (1 - closeness) };
+  return { portrait: presence * (4.5 + 6 * closeness), sport: 3 * presence * (1 - closeness) };
 }
 
 function weighStructure({ structure }: SceneSignals): LabelWeights {
   const darkness = computeRamp(structure.medianLuma, 80, 35);
   const stars = computeRamp(structure.starCoverage, 0.05, 0.5);
   const plainSky = computeRamp(structure.backgroundFraction, 0.45, 0.65);
+  const blackSky = computeRamp(structure.backgroundLuma, 25, 10);
   const emptySky = computeRamp(structure.backgroundFraction, 0.65, 0.9);
   const disc = computeRamp(structure.discCompactness, 0.4, 0.75);
   const verticals = computeRamp(structure.verticalEdgeFraction, 0.03, 0.2);
   return {
-    nightSky: -6 + 8 * stars + 5 * darkness - 3 * verticals,
-    // A crescent is not compact, so an empty dark frame counts too.
-    moon: -9 + plainSky * disc * (7 + 4 * darkness) + darkness * (3 + 6 * emptySky) * (1 - stars),
-    architecture: 2.5 * verticals,
-    landscape: -1.5 * verticals - 1.5 * darkness,
+    nightSky: 8 * stars + 4 * darkness - 3 * verticals,
+    // A large disc leaves little sky, but a black one. A crescent is not compact, so an empty dark frame counts too.
+    moon: 8 * Math.max(plainSky, blackSky) * disc + 7 * darkness * emptySky * (1 - stars),
+    architecture: 3 * verticals,
+    landscape: -1.5 * verticals - darkness,
   };
 }
 
@@ -105,7 +120,8 @@ export function rankLabels(signals: SceneSignals): SceneCandidate[] {
   const labelOdds = SCENE_LABELS.map((label) => ({
     label,
     odds: Math.exp(
-      evidence.reduce((sum, logOdds) => sum + (logOdds[label] ?? 0), 0) / CONFIDENCE_TEMPERATURE,
+      evidence.reduce((sum, logOdds) => sum + (logOdds[label] ?? 0), LABEL_PRIORS[label]) /
+        CONFIDENCE_TEMPERATURE,
     ),
   }));
   const totalOdds = labelOdds.reduce((sum, { odds }) => sum + odds, Math.exp(UNKNOWN_LOG_ODDS));

@@ -1,4 +1,4 @@
-import { IMAGENET_GROUPS } from './imageNetGroups';
+import { IMAGENET_GROUPS, MOON_LIKE_CLASSES } from './imageNetGroups';
 import { SCENE_LABELS, type LabelWeights } from './sceneLabels';
 
 const CLASS_COUNT = 1001;
@@ -38,4 +38,14 @@ export function scoreClasses(logits: Uint8Array): LabelWeights {
   });
   const totalScore = scores.reduce((sum, { score }) => sum + score, 0);
   return Object.fromEntries(scores.map(({ label, score }) => [label, score / totalScore]));
+}
+
+function computeMean(values: readonly number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
+}
+
+/** The mean logit of `MOON_LIKE_CLASSES` above that of all classes: about 3 for the Moon, and 0 for most photos. */
+export function scoreMoonResemblance(logits: Uint8Array): number {
+  const moonLikeLogits = parseClassIndexes(MOON_LIKE_CLASSES).map((classIndex) => logits[classIndex] ?? 0);
+  return (computeMean(moonLikeLogits) - computeMean([...logits])) * LOGIT_SCALE;
 }

@@ -1,10 +1,12 @@
 /** Side of the square image that the pipeline analyses, in pixels: the classifier's input size. */
 export const SCENE_IMAGE_SIZE = 299;
 
-/** An upright photo, stretched to `SCENE_IMAGE_SIZE` on both axes. */
+/** An upright photo at `SCENE_IMAGE_SIZE` on both axes: sRGB, 3 bytes per pixel, row by row. */
 export interface SceneImage {
-  /** sRGB, 3 bytes per pixel, row by row. */
+  /** The whole frame, stretched. */
   pixels: Uint8Array<ArrayBuffer>;
+  /** The centre square, undistorted, for the classifier. */
+  centerPixels: Uint8Array<ArrayBuffer>;
   /** Width / height of the upright photo before it was stretched. */
   aspectRatio: number;
 }

@@ -1,9 +1,14 @@
-import { IMAGENET_GROUPS } from '../imageNetGroups';
-import { parseClassIndexes, scoreClasses } from '../scoreClasses';
+import { IMAGENET_GROUPS, MOON_LIKE_CLASSES } from '../imageNetGroups';
+import { parseClassIndexes, scoreClasses, scoreMoonResemblance } from '../scoreClasses';
+
+function createLogits(logitsByClass: Record<number, number>): Uint8Array {
+  return Uint8Array.from({ length: 1001 }, (_, classIndex) => logitsByClass[classIndex] ?? 60);
+}
 
 function getTopLabel(logitsByClass: Record<number, number>): string | undefined {
-  const logits = Uint8Array.from({ length: 1001 }, (_, classIndex) => logitsByClass[classIndex] ?? 60);
-  return Object.entries(scoreClasses(logits)).sort((left, right) => right[1] - left[1])[0]?.[0];
+  return Object.entries(scoreClasses(createLogits(logitsByClass))).sort(
+    (left, right) => right[1] - left[1],
+  )[0]?.[0];
 }
 
 describe('scoreClasses', () => {
@@ -18,6 +23,8 @@ describe('scoreClasses', () => {
     ['bee', 310, 'macro'],
     ['church', 498, 'architecture'],
     ['sports car', 818, 'vehicle'],
+    ['crash helmet', 519, 'vehicle'],
+    ['bathing cap', 434, 'sport'],
     ['pizza', 964, 'food'],
     ['valley', 980, 'landscape'],
     ['ballplayer', 982, 'sport'],
@@ -32,5 +39,18 @@ describe('scoreClasses', () => {
 
   it('rejects the output of another model', () => {
     expect(() => scoreClasses(new Uint8Array(1000))).toThrow('1001 values, got 1000');
+  });
+});
+
+describe('scoreMoonResemblance', () => {
+  it('is 0 for uniform logits', () => {
+    expect(scoreMoonResemblance(createLogits({}))).toBe(0);
+  });
+
+  it('is higher for many plausible Moon-like classes than for a certain golf ball', () => {
+    const moonEntries = parseClassIndexes(MOON_LIKE_CLASSES).map((classIndex) => [classIndex, 100]);
+    expect(scoreMoonResemblance(createLogits(Object.fromEntries(moonEntries)))).toBeGreaterThan(
+      scoreMoonResemblance(createLogits({ 575: 230 })),
+    );
   });
 });

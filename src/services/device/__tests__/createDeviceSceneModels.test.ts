@@ -1,6 +1,7 @@
 import { createDeviceSceneModels } from '../createDeviceSceneModels';
 
 const mockLoadFromFileAsync = jest.fn();
+const mockCropAsync = jest.fn();
 const mockDownloadAsync = jest.fn();
 const mockLoadTensorflowModel = jest.fn();
 
@@ -15,6 +16,7 @@ function createNativeImage(width: number, height: number) {
   return {
     width,
     height,
+    cropAsync: mockCropAsync,
     resizeAsync: async (newWidth: number, newHeight: number): Promise<unknown> =>
       createNativeImage(newWidth, newHeight),
     toRawPixelDataAsync: async () => ({
@@ -40,6 +42,7 @@ function createEchoInterpreter() {
 beforeEach(() => {
   jest.clearAllMocks();
   mockLoadFromFileAsync.mockResolvedValue(createNativeImage(600, 900));
+  mockCropAsync.mockResolvedValue(createNativeImage(600, 600));
   mockDownloadAsync.mockResolvedValue({ localUri: 'file:///cache/graph.lite' });
   mockLoadTensorflowModel.mockResolvedValue(createEchoInterpreter());
 });
@@ -49,6 +52,11 @@ describe('readImage', () => {
     const { pixels } = await createDeviceSceneModels().readImage('file:///photo.jpg');
     expect(pixels.length).toBe(299 * 299 * 3);
     expect([...pixels.subarray(-3)]).toEqual([255, 0, 0]);
+  });
+
+  it('crops the centre square by its start and end coordinates', async () => {
+    await createDeviceSceneModels().readImage('file:///photo.jpg');
+    expect(mockCropAsync).toHaveBeenCalledWith(0, 150, 600, 750);
   });
 
   it('returns the aspect ratio before scaling', async () => {
