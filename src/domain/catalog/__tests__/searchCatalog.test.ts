@@ -1,7 +1,5 @@
 import fc from 'fast-check';
 
-import type { CatalogEntry } from '@/types/catalog';
-
 import { formatGearName } from '../../gear/gearNames';
 import { catalog } from '../../../../test/fixtures/catalog';
 import { searchCatalog } from '../searchCatalog';
