@@ -120,7 +120,9 @@ export function useSessionForm(options: SessionFormOptions) {
   const [saveValues, isSaving] = useAsyncAction(async (values: ParsedSessionValues) => {
     const fields = createSessionFields(values, { forecast: forecast.snapshot, stored: session?.weather });
     const { id } = session
-      ? await updateRecord(services, 'sessions', session.id, findSessionChanges(session, fields))
+      ? await updateRecord(services, 'sessions', session.id, (latestSession) =>
+          findSessionChanges(session, fields, latestSession),
+        )
       : await addRecord(services, 'sessions', fields);
     await draft.close();
     allowLeaving();

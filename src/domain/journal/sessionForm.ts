@@ -12,7 +12,7 @@ import type { DecimalSeparator } from '../input/parseTypedNumber';
 import { formatTime } from '../time/formatTime';
 import { getLocalDate, getTimestamp } from '../time/timeZone';
 import { getYear } from './calendarMonth';
-import { getCoordinates } from './sessionLinks';
+import { getCoordinates, mergeIds } from './sessionLinks';
 import { getSessionTimeZone } from './sessionTime';
 import {
   createBlankWeatherValues,
@@ -147,12 +147,25 @@ export function findChangedFields<Fields extends object>(original: Fields, curre
 
 /**
  * Returns the changes from `session` to `fields`. A field that the user left alone is absent, so it keeps its
- * seconds, its unsupported time zone, or an edit that sync delivered while the editor was open.
+ * seconds, its unsupported time zone, or an edit that sync delivered while the editor was open. An edited
+ * list of ids also keeps the additions and removals from `session` to `latestSession`.
  */
-export function findSessionChanges(session: Session, fields: RecordDraft<'sessions'>) {
+export function findSessionChanges(
+  session: Session,
+  fields: RecordDraft<'sessions'>,
+  latestSession: Session,
+) {
   const unchangedFields = createSessionFields(
     { ...createStoredValues(session), typedWeather: undefined },
     { stored: session.weather, forecast: undefined },
   );
-  return findChangedFields(unchangedFields, fields);
+  const changes = findChangedFields(unchangedFields, fields);
+  for (const name of ['gearIds', 'photoIds', 'sheetIds'] as const) {
+    if (!changes[name]) continue;
+    const removedIds = session[name].filter(
+      (id) => !fields[name].includes(id) || !latestSession[name].includes(id),
+    );
+    changes[name] = mergeIds(fields[name], latestSession[name]).filter((id) => !removedIds.includes(id));
+  }
+  return changes;
 }

@@ -142,13 +142,23 @@ describe('editing', () => {
   test('a new title changes nothing else, even in a repeated hour', () => {
     const session = createSessionFixture({ startAt: Date.parse('2027-10-31T01:30:45Z') });
     const fields = toFields({ ...createSessionValues(session, METRIC), title: 'Renamed' });
-    expect(Object.keys(findSessionChanges(session, fields))).toEqual(['title']);
+    expect(Object.keys(findSessionChanges(session, fields, session))).toEqual(['title']);
+  });
+
+  test('edited links keep those that were added and removed while the editor was open', () => {
+    const session = createSessionFixture({ photoIds: ['kept', 'removedHere', 'removedBySync'] });
+    const photoIds = ['kept', 'removedBySync', 'addedHere'];
+    const fields = toFields({ ...createSessionValues(session, METRIC), photoIds });
+    const latestSession = { ...session, photoIds: ['kept', 'removedHere', 'addedBySync'] };
+    expect(findSessionChanges(session, fields, latestSession)).toEqual({
+      photoIds: ['kept', 'addedHere', 'addedBySync'],
+    });
   });
 
   test('a cleared rating is a change', () => {
     const session = createSessionFixture({ rating: 4 });
     const fields = toFields({ ...createSessionValues(session, METRIC), rating: null });
-    expect(findSessionChanges(session, fields)).toStrictEqual({ rating: undefined });
+    expect(findSessionChanges(session, fields, session)).toStrictEqual({ rating: undefined });
   });
 });
 
