@@ -8,6 +8,7 @@ import { loadSampleData, type SampleSize } from '../sample/loadSampleData';
 import { seedRecords, type SeedRecords } from '../seedRecords';
 import { createEmulatorSyncBackend } from '../sync/createEmulatorSyncBackend';
 import { createBrowserServices } from './createBrowserServices';
+import { setFontScale } from './setFontScale';
 
 async function createPreview() {
   const services = await createBrowserServices();
@@ -23,6 +24,7 @@ async function createPreview() {
     showTheme: (theme: Preferences['theme']) =>
       getPreferencesStore(services).setState(({ value }) => ({ value: { ...value, theme } })),
     seedRecords: (records: SeedRecords) => seedRecords(services, records),
+    setFontScale,
     setPreferences: (changes: Partial<Preferences>) =>
       getPreferencesStore(services).getState().update(changes),
   };

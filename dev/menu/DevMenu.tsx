@@ -15,7 +15,7 @@ import { listDevActions } from './listDevActions';
 export function DevMenu({ environment }: { environment: DevEnvironment }) {
   const restartApp = useRestartApp();
   const [isOpen, setIsOpen] = useState(false);
-  const [status, setStatus] = useState('Restart the app to apply a clock or permission change at once.');
+  const [status, setStatus] = useState('If a change does not appear, restart the app.');
 
   async function runAction(name: string, action: () => unknown) {
     setStatus(`${name}…`);

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '@/domain/time/durations';
 
 import type { DevEnvironment } from '../DevEnvironment';
+import { FakeAppState } from '../fakes/FakeAppState';
 import { FakeConnectivity } from '../fakes/FakeConnectivity';
 import { FakeImageSource } from '../fakes/FakeImageSource';
 import { FakeMediaStore } from '../fakes/FakeMediaStore';
@@ -9,8 +10,10 @@ import { FakePositioning } from '../fakes/FakePositioning';
 import { FakeStorage } from '../fakes/FakeStorage';
 import { loadSampleData } from '../sample/loadSampleData';
 
-/** Actions by label, in sections by title. */
-type DevSections = Record<string, Record<string, () => unknown>>;
+/** Actions by label. */
+type DevActions = Record<string, () => unknown>;
+/** Sections by title. */
+type DevSections = Record<string, DevActions>;
 
 /** Returns one action for each of `valuesByLabel`, which assigns that value to `target[property]`. */
 function createSetters<Target, Property extends keyof Target>(
@@ -29,6 +32,7 @@ const SLOW_DELAY_MS = 4000;
 /** A section appears only where its service is a fake; on a phone, use the system settings for the others. */
 export function listDevActions(environment: DevEnvironment): DevSections {
   const {
+    appState,
     billing,
     clock,
     forecast,
@@ -39,24 +43,41 @@ export function listDevActions(environment: DevEnvironment): DevSections {
     notifications,
     imageSource,
   } = environment.services;
+
+  /** The app reads the clock and the time zone again on a foreground event, so each action ends with one. */
+  function addForegroundEvent(actions: DevActions): DevActions {
+    if (!(appState instanceof FakeAppState)) return actions;
+    return Object.fromEntries(
+      Object.entries(actions).map(([label, action]) => [
+        label,
+        () => {
+          action();
+          appState.enterForeground();
+        },
+      ]),
+    );
+  }
+
   return {
     'Sample data': {
       Small: () => loadSampleData(environment, 'small'),
       Typical: () => loadSampleData(environment, 'typical'),
       '10,000 photos': () => loadSampleData(environment, 'large'),
     },
-    Clock: {
+    Clock: addForegroundEvent({
       '+1 hour': () => clock.advance(HOUR_MS),
       '+6 hours': () => clock.advance(6 * HOUR_MS),
       '+1 day': () => clock.advance(DAY_MS),
       '+30 days': () => clock.advance(30 * DAY_MS),
       ...createSetters(clock, 'time', { 'Real time': null }),
-    },
-    'Time zone': createSetters(clock, 'timeZone', {
-      Lisbon: 'Europe/Lisbon',
-      'Los Angeles': 'America/Los_Angeles',
-      Tokyo: 'Asia/Tokyo',
     }),
+    'Time zone': addForegroundEvent(
+      createSetters(clock, 'timeZone', {
+        Lisbon: 'Europe/Lisbon',
+        'Los Angeles': 'America/Los_Angeles',
+        Tokyo: 'Asia/Tokyo',
+      }),
+    ),
     Purchase: { Grant: () => billing.grant(), Refund: () => billing.refund() },
     'Next purchase': createSetters(billing, 'nextOutcome', {
       Succeeds: 'purchased',

@@ -87,6 +87,19 @@ captureScreen('home-no-location', {
   path: '/',
   act: (page) => page.getByText('with or without a signal').waitFor(),
 });
+captureScreen('home-location-refused', {
+  path: '/',
+  prepare: ({ services }) => (services.positioning.permission = 'denied'),
+});
+captureScreen('home-offline', {
+  ...lisbonOptions,
+  prepare: ({ services }) => {
+    services.positioning.permission = 'granted';
+    services.connectivity.isOnline = false;
+    services.forecast.failure = 'unreachable';
+  },
+  act: waitForSky,
+});
 captureScreen('home-locating', {
   path: '/',
   prepare: ({ services }) => Object.assign(services.positioning, { permission: 'granted', delayMs: 1e6 }),

@@ -45,6 +45,11 @@ captureScreen('import-start-session', {
   isPro: true,
   sampleData: 'small',
 });
+captureScreen('import-camera-refused', {
+  path,
+  prepare: ({ services }) => (services.imageSource.cameraPermission = 'blocked'),
+  act: (page) => pressButton(page, 'Camera'),
+});
 captureScreen('import-photo', {
   path,
   records: { gear: [createBodyFixture({ brand: 'Nikon', model: 'Z 6II', mount: 'Nikon Z' })] },
@@ -121,8 +126,16 @@ captureScreen('photo-on-another-device', {
   records: { photos: [createPhotoFixture({ id: 'synced', uri: 'a.jpg', thumbnailKey: 'b.jpg' })] },
 });
 
+captureScreen('photo-deleted', { path: '/photos/missing', isPro: true });
+
 captureScreen('gallery', { path: GALLERY_PATH, isPro: true, sampleData: 'typical' });
 captureScreen('gallery-large', { path: GALLERY_PATH, isPro: true, sampleData: 'large' });
+captureScreen('gallery-on-another-device', {
+  path: GALLERY_PATH,
+  isPro: true,
+  sampleData: 'typical',
+  prepare: ({ services }) => services.mediaStore.removeAll(),
+});
 captureScreen('gallery-empty', { path: GALLERY_PATH, isPro: true });
 captureScreen('gallery-locked', { path: GALLERY_PATH });
 captureScreen('gallery-selecting', {

@@ -25,6 +25,13 @@ async function openDeleteDialog(page: Page) {
 }
 
 captureScreen('sync-locked', { path, act: (page) => scrollToText(page, 'Sync across devices') });
+captureScreen('sync-lock-sheet', {
+  path,
+  async act(page) {
+    await page.getByRole('button', { name: /Sync across devices/ }).click();
+    await page.getByRole('button', { name: 'Not now' }).waitFor();
+  },
+});
 captureScreen('sync-unavailable', {
   ...proOptions,
   prepare: ({ services }) => (services.syncBackend.isConfigured = false),
