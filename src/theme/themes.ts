@@ -113,7 +113,7 @@ const night: ThemeColors = {
   dangerSurface: '#260505',
   scrim: '#000000BF',
   imageBackdrop: '#000000',
-  imageTint: '#3A0000C7',
+  imageTint: '#800000E3',
   imageOverlay: '#000000D9',
   onImageOverlay: '#FF4A3D',
   switchThumb: '#8A1D16',

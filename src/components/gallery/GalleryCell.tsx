@@ -11,6 +11,7 @@ import type { Photo } from '@/types/photo';
 import { PhotoThumbnail } from '../photos/PhotoThumbnail';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
+import { ExposurePlaceholder } from './ExposurePlaceholder';
 import { RatingBadge } from './RatingBadge';
 
 /** Half the gap between two cells. */
@@ -49,7 +50,11 @@ export const GalleryCell = memo(function GalleryCell({
       onLongPress={() => onLongPress(photo.id)}
       style={styles.cell}
     >
-      <PhotoThumbnail photo={photo} style={styles.thumbnail}>
+      <PhotoThumbnail
+        photo={photo}
+        placeholder={photo.ev100 !== null && <ExposurePlaceholder photo={photo} />}
+        style={styles.thumbnail}
+      >
         {isSelected && <View style={styles.selectionOutline} />}
         <RatingBadge rating={photo.rating} />
         {isSelected !== undefined && (

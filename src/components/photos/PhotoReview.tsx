@@ -4,7 +4,7 @@ import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { usePhotoGear } from '@/hooks/usePhotoGear';
-import { useIsPro, useRequirePro } from '@/hooks/usePro';
+import { useIsPro } from '@/hooks/usePro';
 import { useReviewedPhoto } from '@/hooks/useReviewedPhoto';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
@@ -14,6 +14,7 @@ import { appendPhotoToSession } from '@/store/photos/photoLinks';
 import { radius } from '@/theme/metrics';
 import type { Session } from '@/types/session';
 
+import { useLockSheet } from '../pro/useLockSheet';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -43,13 +44,12 @@ export function PhotoReview({ analysedPhoto, session, onPickAnother }: PhotoRevi
   const services = useServices();
   const showToast = useToast();
   const isPro = useIsPro();
-  const requirePro = useRequirePro();
+  const showLockSheet = useLockSheet();
   const { photo, storedPhoto, store, linkGear } = useReviewedPhoto(analysedPhoto);
   const { suggestions, getGearNames } = usePhotoGear([photo]);
   const gearNames = getGearNames(photo);
 
   const [addPhoto, isAdding] = useAsyncAction(async (destination: Destination) => {
-    if (destination === 'gallery' && !requirePro('gallery')) return;
     const { id, uri } = await store();
     if (session) await appendPhotoToSession(services, session.id, id);
     // Without its image the photo stays on screen, where the banner offers a retry.
@@ -89,7 +89,7 @@ export function PhotoReview({ analysedPhoto, session, onPickAnother }: PhotoRevi
           icon={isPro ? undefined : 'lock-closed'}
           label={t('photo.gallery.add')}
           isLoading={isAdding}
-          onPress={() => addPhoto('gallery')}
+          onPress={() => (isPro ? addPhoto('gallery') : showLockSheet('gallery'))}
         />
       )}
       <SheetButton photo={photo} cameraName={gearNames.body} variant="primary" />

@@ -13,16 +13,18 @@ interface PhotoThumbnailProps {
   photo: Pick<Photo, 'uri' | 'thumbnailKey' | 'format'>;
   /** Sets the size and the corner radius. */
   style?: StyleProp<ViewStyle>;
+  /** Replaces the default placeholder of a file that is not on this device. */
+  placeholder?: ReactNode;
   /** Drawn over the image. */
   children?: ReactNode;
 }
 
 /** Never decodes the original. A file that the phone cannot draw shows its format instead. */
-export function PhotoThumbnail({ photo, style, children }: PhotoThumbnailProps) {
+export function PhotoThumbnail({ photo, style, placeholder, children }: PhotoThumbnailProps) {
   const styles = useStyles();
   if (photo.thumbnailKey !== null || photo.uri === null) {
     return (
-      <MediaImage mediaKey={photo.thumbnailKey} style={style}>
+      <MediaImage mediaKey={photo.thumbnailKey} placeholder={placeholder} style={style}>
         {children}
       </MediaImage>
     );

@@ -1,8 +1,8 @@
-import { openProScreen } from '@/hooks/navigation';
 import { useIsPro } from '@/hooks/usePro';
 import { useSyncControls } from '@/hooks/useSyncControls';
 import { t } from '@/i18n';
 
+import { useLockSheet } from '../pro/useLockSheet';
 import { Badge } from '../ui/Badge';
 import { Banner } from '../ui/Banner';
 import { Footnote } from '../ui/Footnote';
@@ -14,6 +14,7 @@ import { SyncStatusRow } from './SyncStatusRow';
 
 export function SyncSettingsSection() {
   const isPro = useIsPro();
+  const showLockSheet = useLockSheet();
   const { isConfigured, isOn, hasCloudCopy, stopReason, isDeleting, setSyncOn, confirmAndDeleteCloudCopy } =
     useSyncControls();
 
@@ -57,7 +58,7 @@ export function SyncSettingsSection() {
             title={t('sync.toggle')}
             subtitle={t('sync.lockedHint')}
             trailing={<Badge icon="lock-closed" label={t('sync.proBadge')} />}
-            onPress={() => openProScreen('sync')}
+            onPress={() => showLockSheet('sync')}
           />
         )}
         {isOn && !isDeleting && <SyncStatusRow />}

@@ -5,7 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useMediaUri } from '@/hooks/useMediaUri';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/ThemeContext';
+import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -18,6 +18,8 @@ interface ImageFrameProps {
   contentFit?: 'cover' | 'contain';
   /** Adds a sentence to the placeholder, for a frame that is large enough. */
   explainsPlaceholder?: boolean;
+  /** Replaces the default placeholder of a missing file. */
+  placeholder?: ReactNode;
   /** Drawn over the image. */
   children?: ReactNode;
 }
@@ -28,13 +30,15 @@ export function ImageFrame({
   style,
   contentFit = 'cover',
   explainsPlaceholder,
+  placeholder,
   children,
 }: ImageFrameProps) {
   const styles = useStyles();
+  const isTinted = useTheme().name === 'night';
   const [failedUri, setFailedUri] = useState<string>();
   const isUnsupported = !!uri && uri === failedUri;
   return (
-    <View style={[styles.frame, style]}>
+    <View style={[styles.frame, isTinted && styles.tintedFrame, style]}>
       {!!uri && !isUnsupported && (
         <>
           <Image
@@ -47,10 +51,11 @@ export function ImageFrame({
             onError={() => setFailedUri(uri)}
             style={StyleSheet.absoluteFill}
           />
-          <View style={[StyleSheet.absoluteFill, styles.tint]} />
+          {isTinted && <View style={[StyleSheet.absoluteFill, styles.tint]} />}
         </>
       )}
-      {(uri === null || isUnsupported) && (
+      {uri === null && placeholder}
+      {((uri === null && !placeholder) || isUnsupported) && (
         <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
           <Icon
             name={isUnsupported ? 'document-outline' : 'image-outline'}
@@ -79,6 +84,8 @@ export function MediaImage({
 
 const useStyles = createThemedStyles((colors) => ({
   frame: { overflow: 'hidden', backgroundColor: colors.fill },
-  tint: { backgroundColor: colors.imageTint },
+  tintedFrame: { isolation: 'isolate' },
+  // `multiply` keeps black areas black, such as the margins of a contained image.
+  tint: { backgroundColor: colors.imageTint, mixBlendMode: 'multiply' },
   placeholder: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.sm },
 }));

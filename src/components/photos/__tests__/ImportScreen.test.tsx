@@ -128,11 +128,12 @@ describe('Create sheet', () => {
 });
 
 describe('Add to gallery', () => {
-  it('opens the Pro screen on the free tier and stores nothing', async () => {
+  it('leads through the lock sheet to the Pro screen on the free tier and stores nothing', async () => {
     const { services, getPathname } = await renderApp('/import');
     await pickPhotos(services, {});
 
     await press('Add to gallery');
+    await press('See Fieldstop Pro');
 
     expect(getPathname()).toBe('/pro');
     expect(await loadRecords(services, 'photos')).toEqual([]);

@@ -39,10 +39,11 @@ async function renderSecondPhone(first: FakeServices) {
   return services;
 }
 
-it('opens the Pro screen for a free user', async () => {
+it('leads a free user through the lock sheet to the Pro screen', async () => {
   const { getPathname } = await renderApp('/settings');
 
   await press(new RegExp(TOGGLE_NAME));
+  await press('See Fieldstop Pro');
 
   expect(getPathname()).toBe('/pro');
 });
