@@ -30,6 +30,10 @@ const missingHermesProperties = [
   { property: 'toSorted' },
   { object: 'Object', property: 'groupBy' },
   { object: 'Map', property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  // React Native's AbortSignal predates these members.
+  { property: 'throwIfAborted' },
+  { object: 'signal', property: 'reason' },
   ...[
     'RelativeTimeFormat',
     'PluralRules',
@@ -40,6 +44,12 @@ const missingHermesProperties = [
     'supportedValuesOf',
   ].map((property) => ({ object: 'Intl', property })),
 ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+
+/** Node and Chromium define these, so only a phone would fail. */
+const missingPhoneGlobals = ['Buffer', 'crypto', 'document', 'localStorage', 'WebAssembly'].map((name) => ({
+  name,
+  message: 'React Native does not define this global.',
+}));
 
 const restrictedSyntax = [
   { selector: 'Property[key.name=/^(signDisplay|notation)$/]', message: HERMES_MESSAGE },
@@ -59,7 +69,6 @@ const restrictedSyntax = [
 
 const restrictedPackages = [
   { name: 'zod', message: "Import 'zod/v3': the default entry point adds 460 KB of bytecode." },
-  { name: '@hookform/resolvers/zod', message: 'It imports zod/v4. Use @hookform/resolvers/standard-schema.' },
   { name: 'date-fns', message: "Import single functions, such as 'date-fns/addDays'." },
   { name: '@expo/vector-icons', message: "Import '@expo/vector-icons/Ionicons' alone." },
   { name: 'exifr', message: "exifr's bundles crash on Hermes. Import its source modules." },
@@ -89,9 +98,11 @@ module.exports = defineConfig([
       'import/no-named-as-default': 'off',
     },
   },
+  // Metro's configuration generates the .jsondata assets, so a fresh clone lacks them.
+  { rules: { 'import/no-unresolved': ['error', { ignore: ['\\.jsondata$'] }] } },
   { files: ['dev/index.tsx'], rules: { '@typescript-eslint/no-require-imports': 'off' } },
   {
-    files: ['**/*.config.js', 'plugins/**/*.js'],
+    files: ['**/*.config.js', 'plugins/**/*.js', 'scripts/*.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {
@@ -106,6 +117,7 @@ module.exports = defineConfig([
     files: ['app/**', 'src/**'],
     ignores: ['**/__tests__/**'],
     rules: {
+      'no-restricted-globals': ['error', ...missingPhoneGlobals],
       'no-restricted-properties': ['error', ...missingHermesProperties],
       'no-restricted-syntax': ['error', ...restrictedSyntax],
       'no-restricted-imports': ['error', { paths: restrictedPackages }],

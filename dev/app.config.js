@@ -2,7 +2,7 @@ const path = require('node:path');
 
 const { getConfig } = require('expo/config');
 
-const { name, slug, scheme, version, userInterfaceStyle } = getConfig(path.dirname(__dirname), {
+const { name, slug, scheme, version, userInterfaceStyle, ios, android } = getConfig(path.dirname(__dirname), {
   skipPlugins: true,
 }).exp;
 
@@ -13,6 +13,8 @@ module.exports = {
   scheme,
   version,
   userInterfaceStyle,
+  ios: { bundleIdentifier: ios.bundleIdentifier },
+  android: { package: android.package },
   platforms: ['ios', 'android', 'web'],
   web: { output: 'single' },
 };
