@@ -19,6 +19,7 @@ import { FakeSceneModels } from './FakeSceneModels';
 import { FakeStorage } from './FakeStorage';
 import { FakeSyncBackend } from './FakeSyncBackend';
 import { FakeSystemSettings } from './FakeSystemSettings';
+import { FakeSystemTheme } from './FakeSystemTheme';
 import { FakeTextSharing } from './FakeTextSharing';
 
 /** Friday 6 August 2027, 19:23 in Lisbon. */
@@ -71,6 +72,7 @@ export function createFakeServices(generateId = generateSequentialId) {
     storage: new FakeStorage(),
     syncBackend: new FakeSyncBackend(clock),
     systemSettings: new FakeSystemSettings(),
+    systemTheme: new FakeSystemTheme(),
     textSharing: new FakeTextSharing(),
   } satisfies Services;
   return { ...services, loggedErrors };

@@ -7,15 +7,22 @@ import {
   type AttachmentField,
   type PickedAttachment,
 } from '@/store/gearAttachments';
+import { runRecoverablePick } from '@/store/photos/pendingPickStore';
 
 import { useUndoableDeletion } from './useDeleteWithUndo';
 import { useDialogs } from './useDialogs';
 import { useAppStore, useServices } from './useServices';
 import { useErrorToast, useToast } from './useToast';
 
-/** Returns a function that asks for the camera or the library, and resolves to the picked images. */
-export function useAttachmentPicker(): (field: AttachmentField) => Promise<PickedAttachment[]> {
-  const { imageSource, systemSettings } = useServices();
+/**
+ * Returns a function that asks for the camera or the library, and resolves to the picked images. With the
+ * `gearId` of a saved item, a pick that outlives the Android activity is attached to that item.
+ */
+export function useAttachmentPicker(
+  gearId?: string,
+): (field: AttachmentField) => Promise<PickedAttachment[]> {
+  const services = useServices();
+  const { imageSource, systemSettings } = services;
   const dialogs = useDialogs();
   const showToast = useToast();
   const showError = useErrorToast();
@@ -38,10 +45,16 @@ export function useAttachmentPicker(): (field: AttachmentField) => Promise<Picke
       ],
     });
     if (!source) return [];
+    const openPicker =
+      source === 'camera' ? capturePhoto : () => imageSource.pickFromLibrary({ allowsMultiple: true });
     try {
-      const images = await (source === 'camera'
-        ? capturePhoto()
-        : imageSource.pickFromLibrary({ allowsMultiple: true }));
+      const images = await (gearId === undefined
+        ? openPicker()
+        : runRecoverablePick(
+            services,
+            { pathname: '/gear/[id]', params: { id: gearId, field } },
+            openPicker,
+          ));
       return images.map(({ uri }) => ({ field, uri }));
     } catch (error) {
       showError(error, t('gear.attachments.pickFailed'));
@@ -53,7 +66,7 @@ export function useAttachmentPicker(): (field: AttachmentField) => Promise<Picke
 /** The images of a saved item that are being stored or have failed, and the actions on its images. */
 export function useGearAttachments(gearId: string) {
   const services = useServices();
-  const pickAttachments = useAttachmentPicker();
+  const pickAttachments = useAttachmentPicker(gearId);
   const runDeletion = useUndoableDeletion();
   const pending = useAppStore(getPendingAttachmentStore, (state) => state.pending).filter(
     (attachment) => attachment.gearId === gearId,

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 
 import type { PickedImage } from '@/services/ImageSource';
-import { getPickRouteStore, getRecoveredPickStore, type PickRoute } from '@/store/photos/pendingPickStore';
+import { getRecoveredPickStore, runRecoverablePick, type PickRoute } from '@/store/photos/pendingPickStore';
 
 import { useAppStore, useServices } from './useServices';
 
@@ -23,14 +23,5 @@ export function useRecoverablePick(
     onRecovered(recoveredPick.images);
   }, [onRecovered, recoveredPick, route.pathname, services]);
 
-  return async (openPicker) => {
-    const { update } = getPickRouteStore(services).getState();
-    // A full disk must not stop the user from reading a photo's settings.
-    await update({ route }).catch(services.logError);
-    try {
-      return await openPicker();
-    } finally {
-      update({ route: null }).catch(services.logError);
-    }
-  };
+  return (openPicker) => runRecoverablePick(services, route, openPicker);
 }

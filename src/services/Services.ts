@@ -19,6 +19,7 @@ import type { SceneModels } from './SceneModels';
 import type { SecureStorage } from './SecureStorage';
 import type { SyncBackend } from './SyncBackend';
 import type { SystemSettings } from './SystemSettings';
+import type { SystemTheme } from './SystemTheme';
 import type { TextSharing } from './TextSharing';
 
 /** Everything outside the JavaScript runtime. An entry point supplies the implementations. */
@@ -46,5 +47,6 @@ export interface Services {
   storage: KeyValueStorage;
   syncBackend: SyncBackend;
   systemSettings: SystemSettings;
+  systemTheme: SystemTheme;
   textSharing: TextSharing;
 }

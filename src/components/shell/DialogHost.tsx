@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { BackHandler, StyleSheet, View } from 'react-native';
 
 import { useAppStore } from '@/hooks/useServices';
 import { t } from '@/i18n';
@@ -58,6 +59,17 @@ function ChooseContent({ options, onClose }: DialogContentProps<ChooseOptions<un
 /** Shows the dialog that `useDialogs` requested. */
 export function DialogHost() {
   const { request, isOpen, close } = useAppStore(getDialogStore, (state) => state);
+
+  // Android calls the latest listener first. The sheet's own dates from its mount, so a screen's could precede it.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [close, isOpen]);
+
   if (!request) return null;
   const isConfirmation = request.type === 'confirm';
   return (

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import NetInfo from '@react-native-community/netinfo';
 import { randomUUID } from 'expo-crypto';
 import * as ExpoHaptics from 'expo-haptics';
-import { getCalendars } from 'expo-localization';
 import { AppState, Linking, Share } from 'react-native';
 
 import type { AppStateEvents } from '../AppStateEvents';
@@ -22,7 +21,9 @@ import { createDevicePrinter } from './createDevicePrinter';
 import { createDeviceSceneModels } from './createDeviceSceneModels';
 import { createDeviceSecureStorage } from './createDeviceSecureStorage';
 import { createDeviceSyncBackend } from './createDeviceSyncBackend';
+import { createDeviceSystemTheme } from './createDeviceSystemTheme';
 import { readDeviceLocale } from './readDeviceLocale';
+import { readDeviceTimeZone } from './readDeviceTimeZone';
 
 function createDeviceAppState(): AppStateEvents {
   return {
@@ -48,7 +49,7 @@ export function createDeviceServices(): Services {
     appState: createDeviceAppState(),
     billing: createDeviceBilling(),
     bundledData: createDeviceBundledData(),
-    clock: { now: () => Date.now(), getTimeZone: () => getCalendars()[0].timeZone ?? 'UTC' },
+    clock: { now: () => Date.now(), getTimeZone: readDeviceTimeZone },
     connectivity: createDeviceConnectivity(),
     dateTimePicker: createDeviceDateTimePicker(),
     documents: createDeviceDocuments(),
@@ -71,6 +72,7 @@ export function createDeviceServices(): Services {
     storage: AsyncStorage,
     syncBackend: createDeviceSyncBackend(),
     systemSettings: { open: () => Linking.openSettings() },
+    systemTheme: createDeviceSystemTheme(),
     textSharing: { share: async (message) => void (await Share.share({ message })) },
   };
 }

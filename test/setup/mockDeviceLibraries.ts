@@ -1,0 +1,8 @@
+// Import this file first in a test that calls createDeviceServices: these libraries need a phone to be evaluated.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));
