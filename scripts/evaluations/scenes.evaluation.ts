@@ -9,10 +9,10 @@ import { SCENE_LABELS, type SceneLabel } from '@/domain/scene/sceneLabels';
 import { classifyFile } from '../scene/classifyFile';
 import { createNodeSceneRuntime } from '../scene/createNodeSceneRuntime';
 
-/** The measured results less one photo, since WebAssembly kernels can round differently on another CPU. */
+/** The results on the stylised set less one photo, since WebAssembly kernels can round differently on another CPU. */
 const SPLITS = [
-  { name: 'Tuning', parity: 1, minAccuracy: 0.88, minPrecision: 0.97 },
-  { name: 'Held out', parity: 0, minAccuracy: 0.88, minPrecision: 0.9 },
+  { name: 'Tuning', parity: 1, minAccuracy: 0.88, minPrecision: 0.96 },
+  { name: 'Held out', parity: 0, minAccuracy: 0.87, minPrecision: 0.93 },
 ];
 
 interface Result {

@@ -74,6 +74,7 @@ captureScreen('scene-result', {
 });
 captureScreen('scene-in-gallery', {
   ...options,
+  height: 1350,
   async act(page) {
     await analyzePhoto(page, PUPPY_URL, { shutterS: 1 / 125 });
     await page.getByRole('button', { name: 'Add to gallery' }).click();
