@@ -1,5 +1,6 @@
 import { expect, test } from '@playwright/test';
 
+import { pressControls } from './actions';
 import { openPreview } from './openPreview';
 import { createLandscapeFile, pickPhotoFiles } from './pickPhotoFiles';
 
@@ -17,6 +18,17 @@ test('an imported shoot has thumbnails after a restart', async ({ page }) => {
 
   const thumbnail = page.getByRole('button', { name: CELL_NAME }).first().locator('img');
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 720);
+});
+
+test('the import summary lists the session that was created from its photos', async ({ page }) => {
+  await openPreview(page, '/import', { isPro: true });
+  await pickPhotoFiles(page, await Promise.all([0, 1].map((variant) => createLandscapeFile(page, variant))));
+  await pressControls(page, /^Add to a session/);
+  await page.getByLabel('Title').fill('Cabo da Roca');
+
+  await pressControls(page, 'Save', 'Back');
+
+  await expect(page.getByRole('button', { name: /^Cabo da Roca/ })).toBeVisible();
 });
 
 test('the grid of 10,000 photos mounts only the cells near the viewport', async ({ page }) => {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { Preview } from '../../dev/browser/startBrowserPreview';
-import { createLensFixture, createSessionFixture, createSheetFixture } from '../fixtures/records';
+import { createLensFixture, createSessionFixture } from '../fixtures/records';
 import { captureScreen } from './captureScreen';
 
 function pressButtons(...names: (string | RegExp)[]) {

@@ -19,8 +19,10 @@ import { SectionLabel } from '../ui/SectionLabel';
 import { StarRating } from '../ui/StarRating';
 import { AdviceBasis } from './AdviceBasis';
 import { AdviceWarnings } from './AdviceWarnings';
+import { BetterGearBanner } from './BetterGearBanner';
 import { ExposureCard } from './ExposureCard';
 import { MoonNote } from './MoonNote';
+import { NightThemeBanner } from './NightThemeBanner';
 import { ReasonList } from './ReasonList';
 import { StyleNudge } from './StyleNudge';
 import { TipList } from './TipList';
@@ -73,6 +75,7 @@ export function AdviceScreen() {
     >
       <ExposureCard assistant={assistant} />
       <AdviceWarnings warnings={advice.warnings} onApplyRemedy={assistant.refineDraft} />
+      <BetterGearBanner assistant={assistant} />
       {advice.rule === 'nightSky' && liveSky.location && (
         <MoonNote location={liveSky.location} now={liveSky.now} />
       )}
@@ -85,6 +88,7 @@ export function AdviceScreen() {
       )}
       <StyleNudge assistant={assistant} />
       <ReasonList advice={advice} />
+      {advice.rule === 'nightSky' && <NightThemeBanner />}
       <TipList tips={advice.tips.filter((tip) => tip !== genericGearTip)} />
       {bestSheet && (
         <>

@@ -2,6 +2,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
+import { Touchable } from '@/components/ui/Touchable';
+import { MIN_TOUCH_SIZE } from '@/constants/layout';
+import type { PlannedLight } from '@/domain/sky/suggestion';
 import type { Sky } from '@/hooks/useSky';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';
@@ -15,6 +18,7 @@ import {
   type LightCell,
   type LightRow,
 } from './describeLightTable';
+import { useLightActions } from './useLightActions';
 
 /** Below this window width, divided by the font scale, each row's name moves above its times. */
 const MIN_THREE_COLUMN_WIDTH = 350;
@@ -27,20 +31,22 @@ function formatCell({ text, notes }: LightCell): string {
 }
 
 /** Blue hour, golden hour, sun and darkness, by morning and evening. Today's past times are dimmed. */
-export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }) {
+export function LightCard({ sky }: { sky: Sky }) {
+  const { location, day, now, isToday } = sky;
+  const showLightActions = useLightActions(sky);
   const palette = getSkyPalette(useTheme());
   const timeFormat = useTimeFormat(location.timeZone);
   const { width, fontScale } = useWindowDimensions();
   const layout = width / fontScale < MIN_THREE_COLUMN_WIDTH ? stackedLayout : columnLayout;
   const footnote = describeLightFootnote(day.sun);
 
-  function renderCell({ text, notes, endTime }: LightCell) {
+  function renderTimes({ text, notes, endTime }: LightCell, upcomingColor: 'text' | 'accentText') {
     const isUpcoming = endTime !== null && (!isToday || endTime > now);
     return (
-      <View style={styles.cell}>
+      <>
         <AppText
           variant={isUpcoming ? 'calloutStrong' : 'callout'}
-          color={isUpcoming ? 'text' : 'textSecondary'}
+          color={isUpcoming ? upcomingColor : 'textSecondary'}
           style={layout.cellText}
         >
           {text}
@@ -50,18 +56,33 @@ export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }
             {note}
           </AppText>
         ))}
+      </>
+    );
+  }
+
+  function renderCell(row: LightRow, edge: PlannedLight['edge']) {
+    const { type, name, [edge]: cell } = row;
+    const label = t('home.light.cellLabel', { name, edge: t(`home.light.${edge}`), times: formatCell(cell) });
+    const isPlannable = (type === 'golden' || type === 'blue') && cell.endTime !== null;
+    return isPlannable ? (
+      <Touchable
+        aria-label={label}
+        onPress={() => showLightActions({ phase: type, edge })}
+        style={styles.timesCell}
+      >
+        {renderTimes(cell, 'accentText')}
+      </Touchable>
+    ) : (
+      <View accessible aria-label={label} style={styles.timesCell}>
+        {renderTimes(cell, 'text')}
       </View>
     );
   }
 
-  function renderRow({ type, name, morning, evening }: LightRow) {
-    const label = t('home.light.rowLabel', {
-      name,
-      morning: formatCell(morning),
-      evening: formatCell(evening),
-    });
+  function renderRow(row: LightRow) {
+    const { type, name } = row;
     return (
-      <View key={type} accessible aria-label={label} style={[layout.row, styles.dataRow]}>
+      <View key={type} style={layout.row}>
         <View style={[styles.name, layout.name]}>
           <View style={[styles.dot, { backgroundColor: palette[DOT_COLORS[type]] }]} />
           <AppText variant="calloutStrong" style={styles.cell}>
@@ -69,8 +90,8 @@ export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }
           </AppText>
         </View>
         <View style={layout.cells}>
-          {renderCell(morning)}
-          {renderCell(evening)}
+          {renderCell(row, 'morning')}
+          {renderCell(row, 'evening')}
         </View>
       </View>
     );
@@ -91,28 +112,29 @@ export function LightCard({ sky: { location, day, now, isToday } }: { sky: Sky }
           </AppText>
         </View>
       </View>
-      {describeLightRows(day.sun, timeFormat).map(renderRow)}
+      <View>{describeLightRows(day.sun, timeFormat).map(renderRow)}</View>
       {footnote !== null && <AppText variant="secondary">{footnote}</AppText>}
+      <AppText variant="secondary">{t('home.light.hint')}</AppText>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  dataRow: { paddingTop: 6 },
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
   cell: { flex: 1 },
+  timesCell: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
 
 const columnLayout = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start' },
+  row: { flexDirection: 'row', alignItems: 'center' },
   name: { width: '35%' },
   cells: { flex: 1, flexDirection: 'row' },
   cellText: { textAlign: 'right' },
 });
 
 const stackedLayout = StyleSheet.create({
-  row: { gap: spacing.xs },
+  row: { paddingTop: spacing.xs },
   name: { width: '100%' },
   cells: { flexDirection: 'row', gap: spacing.sm, paddingLeft: DOT_SIZE + spacing.sm },
   cellText: { textAlign: 'left' },

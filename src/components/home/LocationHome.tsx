@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { RemindMeButton } from '@/components/reminders/RemindMeButton';
 import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { ForecastCard } from '@/components/weather/ForecastCard';
+import { getWeekday } from '@/domain/time/calendarDate';
 import { getDayBounds } from '@/domain/time/timeZone';
 import { useForecast } from '@/hooks/useForecast';
 import { useSky } from '@/hooks/useSky';
@@ -68,7 +69,7 @@ export function LocationHome({ location, isDeviceLocation, refreshLocation }: Lo
         />
         <LightCard sky={sky} />
         <NightCards sky={sky} />
-        <RemindMeButton location={location} />
+        <RemindMeButton location={location} weekday={isToday ? undefined : getWeekday(date)} />
       </HomeLayout>
       {isPickerOpen && (
         <DateTimeDialog

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -7,7 +8,13 @@ import { spacing } from '@/theme/metrics';
 
 import type { NightSkySummary } from './describeNightSky';
 
-export function NightSkyCard({ label, summary }: { label: string; summary: NightSkySummary }) {
+interface NightSkyCardProps {
+  label: string;
+  summary: NightSkySummary;
+  children?: ReactNode;
+}
+
+export function NightSkyCard({ label, summary, children }: NightSkyCardProps) {
   return (
     <Card label={label} style={styles.card}>
       <View style={styles.titleRow}>
@@ -19,6 +26,7 @@ export function NightSkyCard({ label, summary }: { label: string; summary: Night
       <AppText variant="callout" color="textSecondary">
         {summary.detail}
       </AppText>
+      {children}
     </Card>
   );
 }

@@ -5,16 +5,13 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
-import { formatExposureSummary } from '@/domain/exposure/formatExposure';
-import { formatGearShortName } from '@/domain/gear/gearNames';
 import { useOpenAssistant } from '@/hooks/useOpenAssistant';
 import type { Sky } from '@/hooks/useSky';
 import { useSuggestion } from '@/hooks/useSuggestion';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 
-import { describeSuggestion } from './describeSuggestion';
+import { describeShotPlan, describeSuggestion } from './describeSuggestion';
 
 export function SuggestionCard({ sky }: { sky: Sky }) {
   const timeFormat = useTimeFormat(sky.location.timeZone);
@@ -22,13 +19,9 @@ export function SuggestionCard({ sky }: { sky: Sky }) {
   const result = useSuggestion(sky);
   if (!result) return null;
 
-  const { suggestion, inputs, gear } = result;
+  const { suggestion, inputs } = result;
   const title = describeSuggestion(suggestion, inputs.subject, sky.now, timeFormat);
-  // No-break spaces keep the three values on one line.
-  const settings = formatExposureSummary(result.settings).replace(/ /g, '\u00a0');
-  const detail = gear
-    ? t('home.suggestion.withGear', { gear: formatGearShortName(gear), settings })
-    : t('home.suggestion.withoutGear', { settings });
+  const detail = describeShotPlan(result);
   return (
     <Card
       accessibilityLabel={`${title}. ${detail}`}

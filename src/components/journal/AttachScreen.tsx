@@ -29,6 +29,7 @@ import { ListGroupItem } from '../ui/ListGroup';
 import { NotFoundScreen } from '../ui/NotFoundScreen';
 import { StackScreen, useListProps } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
+import { SessionEditorScreen } from './editor/SessionEditorScreen';
 import { ListHeading } from './ListHeading';
 import { SessionRow } from './SessionRow';
 
@@ -46,7 +47,7 @@ function groupByRelevance(entries: readonly SessionEntry[], date: string): (Sess
   ];
 }
 
-/** Links the sheet or the photos of `params` to a session that the user picks, or to a new one. */
+/** Links the sheet or the photos of `params` to a session that the user picks, or to a new one. `params` must keep its identity. */
 export function AttachScreen({ params }: { params: SessionEditorParams }) {
   const services = useServices();
   const showToast = useToast();
@@ -56,6 +57,8 @@ export function AttachScreen({ params }: { params: SessionEditorParams }) {
   const inventory = useCollection('gear').items;
   const today = useToday();
   const [query, setQuery] = useState('');
+  // Fixed at mount, so that the editor stays mounted while it saves the first session.
+  const [isFirstSession] = useState(entries.length === 0);
   const date = useMemo(() => findPhotoDate(photos) ?? today, [photos, today]);
   const items = useMemo(
     () => groupByRelevance(filterSessions(entries, { query }, inventory), date),
@@ -99,11 +102,12 @@ export function AttachScreen({ params }: { params: SessionEditorParams }) {
   }
 
   if (!sheet && photos.length === 0) return <NotFoundScreen />;
+  if (isFirstSession) return <SessionEditorScreen params={params} />;
   return (
     <StackScreen
       title={t('journal.attach.title')}
       dismissal="close"
-      isScrollable={entries.length === 0}
+      isScrollable={false}
       footer={
         <Button
           icon="add"
@@ -112,35 +116,25 @@ export function AttachScreen({ params }: { params: SessionEditorParams }) {
         />
       }
     >
-      {entries.length === 0 ? (
-        <EmptyState
-          icon="book-outline"
-          title={t('journal.attach.emptyTitle')}
-          message={t('journal.attach.emptyMessage')}
-        />
-      ) : (
-        <>
-          <View style={styles.header}>
-            <AppText color="textSecondary" align="center" numberOfLines={2}>
-              {sheet?.name ?? t('journal.photoCount', { count: photos.length })}
-            </AppText>
-            {entries.length >= MIN_SEARCHABLE_COUNT && (
-              <SearchField placeholder={t('journal.filter.search')} value={query} onChangeText={setQuery} />
-            )}
-          </View>
-          <FlashList
-            {...listProps}
-            data={items}
-            keyExtractor={(item) => (typeof item === 'string' ? `heading/${item}` : item.session.id)}
-            getItemType={(item) => typeof item}
-            maintainVisibleContentPosition={{ disabled: true }}
-            renderItem={renderItem}
-            ListEmptyComponent={
-              <EmptyState isCompact icon="search-outline" title={t('journal.filter.emptyTitle')} />
-            }
-          />
-        </>
-      )}
+      <View style={styles.header}>
+        <AppText color="textSecondary" align="center" numberOfLines={2}>
+          {sheet?.name ?? t('journal.photoCount', { count: photos.length })}
+        </AppText>
+        {entries.length >= MIN_SEARCHABLE_COUNT && (
+          <SearchField placeholder={t('journal.filter.search')} value={query} onChangeText={setQuery} />
+        )}
+      </View>
+      <FlashList
+        {...listProps}
+        data={items}
+        keyExtractor={(item) => (typeof item === 'string' ? `heading/${item}` : item.session.id)}
+        getItemType={(item) => typeof item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={renderItem}
+        ListEmptyComponent={
+          <EmptyState isCompact icon="search-outline" title={t('journal.filter.emptyTitle')} />
+        }
+      />
     </StackScreen>
   );
 }

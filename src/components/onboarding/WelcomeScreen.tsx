@@ -64,26 +64,14 @@ function IntroductionStep({ onNext }: { onNext(): void }) {
 }
 
 function LocationStep({ onNext }: { onNext(): void }) {
-  const { location } = useActiveLocation();
-  if (!location) {
-    return (
-      <StepFrame
-        stepIndex={1}
-        footer={<Button label={t('onboarding.location.later')} variant="plain" onPress={onNext} />}
-      >
-        <View style={styles.centred}>
-          <LocationPrompt />
-        </View>
-      </StepFrame>
-    );
-  }
   return (
-    <StepFrame stepIndex={1} footer={<Button label={t('onboarding.location.continue')} onPress={onNext} />}>
-      <EmptyState
-        icon="navigate"
-        title={t('onboarding.location.title', { label: location.label })}
-        message={t('onboarding.location.message')}
-      />
+    <StepFrame
+      stepIndex={1}
+      footer={<Button label={t('onboarding.location.later')} variant="plain" onPress={onNext} />}
+    >
+      <View style={styles.centred}>
+        <LocationPrompt />
+      </View>
     </StepFrame>
   );
 }
@@ -119,20 +107,22 @@ function GearStep() {
 
 export function WelcomeScreen() {
   const [stepIndex, setStepIndex] = useState(0);
+  // A known location completes the location step.
+  const hasLocation = useActiveLocation().location !== null;
 
   useFocusEffect(
     useCallback(() => {
       if (stepIndex === 0) return;
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        setStepIndex(stepIndex - 1);
+        setStepIndex(hasLocation ? 0 : stepIndex - 1);
         return true;
       });
       return () => subscription.remove();
-    }, [stepIndex]),
+    }, [hasLocation, stepIndex]),
   );
 
   if (stepIndex === 0) return <IntroductionStep onNext={() => setStepIndex(1)} />;
-  return stepIndex === 1 ? <LocationStep onNext={() => setStepIndex(2)} /> : <GearStep />;
+  return stepIndex === 1 && !hasLocation ? <LocationStep onNext={() => setStepIndex(2)} /> : <GearStep />;
 }
 
 const styles = StyleSheet.create({

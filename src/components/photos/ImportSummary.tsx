@@ -19,7 +19,7 @@ import { ListRow } from '../ui/ListRow';
 import { StackScreen } from '../ui/Screen';
 import { SectionLabel } from '../ui/SectionLabel';
 import { GearBanner } from './GearBanner';
-import { openAttachToSession } from './photoRoutes';
+import { PhotoSessions } from './PhotoSessions';
 import { PhotoThumbnail } from './PhotoThumbnail';
 
 const PREVIEW_COUNT = 4;
@@ -92,16 +92,7 @@ export function ImportSummary({ outcomes, session, onRetry }: ImportSummaryProps
         )}
       </Card>
       <GearBanner suggestions={suggestions} />
-      {!session && photos.length > 0 && (
-        <ListGroup>
-          <ListRow
-            icon="book-outline"
-            title={t('photo.session.attach')}
-            subtitle={t('photo.session.attachDescription')}
-            onPress={() => openAttachToSession(photos.map(({ id }) => id))}
-          />
-        </ListGroup>
-      )}
+      {!session && photos.length > 0 && <PhotoSessions photoIds={photos.map(({ id }) => id)} />}
       {failures.length > 0 && (
         <>
           <SectionLabel>{t('photo.batch.failed', { count: failures.length })}</SectionLabel>

@@ -96,7 +96,7 @@ export function PhotoDetail({ photo, listParams }: { photo: Photo; listParams: P
       <PhotoFields photo={photo} gearNames={gearNames} />
       <SheetButton photo={photo} cameraName={gearNames.body} variant="secondary" />
       <LinkedGear photo={photo} />
-      <PhotoSessions photoId={photo.id} />
+      <PhotoSessions photoIds={[photo.id]} />
     </StackScreen>
   );
 }

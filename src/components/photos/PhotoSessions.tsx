@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 
+import { hasLinks } from '@/domain/journal/sessionLinks';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 
@@ -8,8 +9,11 @@ import { ListRow } from '../ui/ListRow';
 import { SectionLabel } from '../ui/SectionLabel';
 import { openAttachToSession } from './photoRoutes';
 
-export function PhotoSessions({ photoId }: { photoId: string }) {
-  const sessions = useCollection('sessions').items.filter(({ photoIds }) => photoIds.includes(photoId));
+/** Lists the sessions that hold all of `photoIds`, and offers to add them to another. */
+export function PhotoSessions({ photoIds }: { photoIds: string[] }) {
+  const sessions = useCollection('sessions').items.filter((session) =>
+    hasLinks(session, { photoIds, sheetIds: [] }),
+  );
   return (
     <>
       <SectionLabel>{t('photo.session.label')}</SectionLabel>
@@ -27,7 +31,7 @@ export function PhotoSessions({ photoId }: { photoId: string }) {
           icon="add"
           title={t('photo.session.attach')}
           subtitle={t('photo.session.attachDescription')}
-          onPress={() => openAttachToSession([photoId])}
+          onPress={() => openAttachToSession(photoIds)}
         />
       </ListGroup>
     </>

@@ -1,6 +1,10 @@
 import { useMemo } from 'react';
 
-import { createReminderFormValues, reminderFormSchema } from '@/domain/reminders/reminderForm';
+import {
+  createReminderFormValues,
+  reminderFormSchema,
+  type ReminderPreset,
+} from '@/domain/reminders/reminderForm';
 import { useActiveLocation } from '@/hooks/useActiveLocation';
 import { t } from '@/i18n';
 
@@ -8,11 +12,11 @@ import { LockedFeature } from '../pro/LockedFeature';
 import { NextAlertCard } from './NextAlertCard';
 
 /** Shows a free user the alert that a new reminder would give at the active location. */
-export function LockedReminders() {
+export function LockedReminders({ preset }: { preset?: ReminderPreset }) {
   const { location } = useActiveLocation();
   const rule = useMemo(
-    () => reminderFormSchema.safeParse(createReminderFormValues(location)).data,
-    [location],
+    () => reminderFormSchema.safeParse(createReminderFormValues(location, preset)).data,
+    [location, preset],
   );
   return (
     <LockedFeature feature="reminders" icon="notifications">

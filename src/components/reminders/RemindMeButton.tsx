@@ -9,9 +9,16 @@ import { getReminderAlertStore, selectAreAlertsOff } from '@/store/reminders/rem
 import type { Coordinates } from '@/types/common';
 
 import { Button } from '../ui/Button';
+import { openNewReminder } from './openNewReminder';
+
+interface RemindMeButtonProps {
+  location: Coordinates;
+  /** Limits a new reminder to this weekday. */
+  weekday?: number;
+}
 
 /** Starts a reminder at the active location, or opens the list when `location` has reminders already. */
-export function RemindMeButton({ location }: { location: Coordinates }) {
+export function RemindMeButton({ location, weekday }: RemindMeButtonProps) {
   const isPro = useIsPro();
   const areAlertsOff = useAppStore(getReminderAlertStore, selectAreAlertsOff);
   const count = useRecordState(
@@ -34,7 +41,7 @@ export function RemindMeButton({ location }: { location: Coordinates }) {
       variant="secondary"
       icon={isPro ? 'notifications-outline' : 'lock-closed'}
       label={t('reminders.remindMe')}
-      onPress={() => router.navigate('/reminders/edit')}
+      onPress={() => openNewReminder({ weekday })}
     />
   );
 }

@@ -113,6 +113,14 @@ function rateLens(lens: GearItem, { subject, body }: LensQuery, targetMm: number
   };
 }
 
+/** True when `lens` on `body` reaches a focal length between the wide and the tight framing of `subject`. */
+export function isSuitedToSubject(lens: GearItem, body: GearItem | undefined, subject: Subject): boolean {
+  const range = getFocalRange(lens);
+  const cropFactor = getCropFactor(body ?? {});
+  const { wide, tight } = LENS_NEEDS[subject];
+  return range !== undefined && range.maxMm * cropFactor >= wide && range.minMm * cropFactor <= tight;
+}
+
 /** Ranks `lenses` for the query: fitting ones first, other mounts last. A fixed-lens body has only its own lens. */
 export function rankLenses(lenses: readonly GearItem[], query: LensQuery) {
   const { subject, framing, body } = query;

@@ -24,8 +24,20 @@ export const reminderFormSchema = reminderSchema
 
 export type ReminderFormValues = z.input<typeof reminderFormSchema>;
 
-export function createReminderFormValues(location: GeoLocation | null): ReminderFormValues {
-  return { phase: 'golden', edge: 'evening', minutesBefore: 30, weekdays: [0, 1, 2, 3, 4, 5, 6], location };
+/** The route parameters of a new reminder. */
+export const reminderPresetSchema = reminderSchema
+  .pick({ phase: true, edge: true })
+  .extend({ weekday: z.coerce.number().pipe(reminderSchema.shape.weekdays.element) })
+  .partial();
+
+export type ReminderPreset = z.output<typeof reminderPresetSchema>;
+
+export function createReminderFormValues(
+  location: GeoLocation | null,
+  { phase = 'golden', edge = 'evening', weekday }: ReminderPreset = {},
+): ReminderFormValues {
+  const weekdays = weekday === undefined ? [0, 1, 2, 3, 4, 5, 6] : [weekday];
+  return { phase, edge, minutesBefore: 30, weekdays, location };
 }
 
 export function toReminderFormValues(rule: ReminderRule): ReminderFormValues {

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@/types/common';
+import type { Reminder } from '@/types/reminder';
 import type { WeatherSnapshot } from '@/types/weather';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/durations';
@@ -7,6 +8,7 @@ import { findWeatherAt } from '../weather/findWeatherAt';
 import type { Opportunity } from './opportunities';
 import { getSkyCondition, type SkyCondition } from './skyCondition';
 import { getSunPosition } from './skyPosition';
+import type { SunDay } from './sunDay';
 
 /** An opportunity with less time left than this is not worth setting up for. */
 const MIN_REMAINING_MS = 5 * MINUTE_MS;
@@ -55,6 +57,19 @@ function createSuggestion(
   const weather = findWeatherAt(hours, shootTime);
   const sunElevationDeg = getSunPosition(location, shootTime).elevationDeg;
   return { opportunity, shootTime, sunElevationDeg, weather, skyCondition: getSkyCondition(weather) };
+}
+
+export type PlannedLight = Pick<Reminder, 'phase' | 'edge'>;
+
+/** Returns the suggestion for one golden or blue hour of `sun`, whatever its score. */
+export function createLightSuggestion({ phase, edge }: PlannedLight, sun: SunDay, site: Site): Suggestion {
+  const halfDay =
+    edge === 'morning' ? { start: sun.start, end: sun.noon } : { start: sun.noon, end: sun.end };
+  const window = sun[phase][edge];
+  const interval = { start: window?.start ?? halfDay.start, end: window?.end ?? halfDay.end };
+  const suggestion = createSuggestion({ type: phase, ...interval }, site, interval.start);
+  const isSunTooLow = suggestion.sunElevationDeg < MIN_GOLDEN_ELEVATION_DEG;
+  return isSunTooLow ? { ...suggestion, opportunity: { type: 'blue', ...interval } } : suggestion;
 }
 
 function getBaseScore({ opportunity, skyCondition, sunElevationDeg }: Suggestion): number {

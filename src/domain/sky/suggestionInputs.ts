@@ -7,6 +7,8 @@ import type { Suggestion } from './suggestion';
 /** Halfway between the light table's entries for a low sun and for sunset. */
 const MIN_LOW_SUN_ELEVATION_DEG = 3;
 
+export const NIGHT_SKY_INPUTS: AssistantInputs = { ...createDefaultInputs('nightSky'), support: 'tripod' };
+
 /**
  * Returns the assistant inputs for `suggestion`. Under the sun they hold both the conditions, which Pro uses, and
  * the nearest entry of the light table, which the free tier uses.
@@ -20,7 +22,7 @@ export function createSuggestionInputs(suggestion: Suggestion): AssistantInputs 
   switch (opportunity.type) {
     case 'meteorShower':
     case 'milkyWay':
-      return { ...createDefaultInputs('nightSky'), support: 'tripod' };
+      return NIGHT_SKY_INPUTS;
     case 'fullMoonrise':
       return {
         ...createDefaultInputs('moon'),

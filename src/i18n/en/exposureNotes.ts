@@ -87,17 +87,23 @@ export const moonNotes = {
     message: 'The sun stays too close to the horizon, so faint stars will not show.',
   },
   faint: {
-    title: 'The Moon is only %{percent}% lit',
+    title: 'Tonight the Moon is only %{percent}% lit',
     message: 'The sky is dark from %{start} until %{end}.',
   },
-  belowHorizon: { title: 'The Moon stays down', message: 'The sky is dark from %{start} until %{end}.' },
-  untilMoonset: { title: 'The Moon sets at %{start}', message: 'The sky is darkest from then until %{end}.' },
+  belowHorizon: {
+    title: 'Tonight the Moon stays down',
+    message: 'The sky is dark from %{start} until %{end}.',
+  },
+  untilMoonset: {
+    title: 'Tonight the Moon sets at %{start}',
+    message: 'The sky is darkest from then until %{end}.',
+  },
   fromMoonrise: {
-    title: 'The Moon rises at %{end}',
+    title: 'Tonight the Moon rises at %{end}',
     message: 'The sky is darkest from %{start} until then.',
   },
   throughout: {
-    title: 'The Moon is up all night, %{percent}% lit',
+    title: 'Tonight the Moon stays up, %{percent}% lit',
     message: 'It will wash out faint stars. Choose Moonlit land as the light to expose for it.',
   },
 };

@@ -118,8 +118,6 @@ export const journal = {
     otherDays: 'Other days',
     done: 'Attached to “%{title}”',
     open: 'View',
-    emptyTitle: 'No sessions yet',
-    emptyMessage: 'Start one now. Its time, place and gear are filled in for you.',
   },
   linked: { label: 'Sessions', showAll: 'See all' },
 };

@@ -15,12 +15,7 @@ export const onboarding = {
     },
     privacy: { title: 'Yours alone', message: 'No account, no ads, no tracking.' },
   },
-  location: {
-    later: 'Not now',
-    title: 'Home is set to %{label}',
-    message: 'You can plan for anywhere else from Home.',
-    continue: 'Continue',
-  },
+  location: { later: 'Not now' },
   gear: {
     title: 'What do you shoot with?',
     message: 'Every setting is worked out for your sensor and lens.',

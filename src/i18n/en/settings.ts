@@ -5,7 +5,7 @@ export const settings = {
     proOffer: 'No limits, scene analysis, reminders and sync. Pay once.',
     proOwned: 'Everything is unlocked. Thank you.',
     reminders: 'Reminders',
-    locations: 'Locations',
+    locations: 'Places',
     statistics: 'Statistics',
     lensFinder: 'Lens finder',
     settingsSummary: 'Theme, units, sync and storage',

@@ -4,6 +4,8 @@ import { loadRecords } from '@/store/records/editRecords';
 
 import { createFakeServices } from '../../../../dev/fakes/createFakeServices';
 import {
+  createBodyFixture,
+  createLensFixture,
   createRequestFixture,
   createSessionFixture,
   createSheetFixture,
@@ -54,6 +56,19 @@ describe('adjusting', () => {
   });
 });
 
+test('Switch selects the owned lens that suits the subject', async () => {
+  const gear = [
+    createBodyFixture(),
+    createLensFixture(),
+    createLensFixture({ focalMinMm: 100, focalMaxMm: 400, maxAperture: 5.6 }),
+  ];
+  await renderAdvice('Wildlife', { records: { gear } });
+
+  await press('Switch');
+
+  expect(screen.getByText('The widest your lens opens at 400 mm.')).toBeVisible();
+});
+
 describe('saving', () => {
   test('stores the sheet with its request', async () => {
     const { services } = await renderAdvice('Sport');
@@ -66,7 +81,7 @@ describe('saving', () => {
     ]);
   });
 
-  test('Attach to session saves the sheet and opens the session picker', async () => {
+  test('Attach to session saves the sheet and opens the attach route', async () => {
     const { services, getPathname } = await renderAdvice('Sport');
     await press('Attach to session');
 
@@ -129,7 +144,7 @@ test('a night-sky result says when the Moon sets', async () => {
   services.positioning.permission = 'granted';
   await renderAdvice('Night sky', { services });
 
-  expect(screen.getByText(/^The Moon sets at 0?1:1\d/)).toBeVisible();
+  expect(screen.getByText(/^Tonight the Moon sets at 0?1:1\d/)).toBeVisible();
 });
 
 describe('history', () => {

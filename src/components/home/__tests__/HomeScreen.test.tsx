@@ -150,15 +150,28 @@ describe('time zones', () => {
   });
 });
 
+it.each([
+  ['today', [], 7],
+  ['a planned date', [/^Change date/, 'Next week'], 1],
+])('a reminder started from %s has the expected weekday count', async (_date, buttonNames, expectedCount) => {
+  await renderHome({ isPro: true });
+  for (const name of buttonNames) await press(name);
+
+  await press('Remind me before golden hour');
+
+  expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(expectedCount);
+});
+
 describe('high latitudes', () => {
   it.each([
-    ['2027-06-21', 'Polar day: the sun stays up', 'Morning: to 02:57. Evening: from 22:35'],
-    ['2027-12-21', 'Polar night: the sun stays down', 'Morning: from 10:29. Evening: to 12:55'],
-  ])('Tromsø on %s has no sunset but has golden light', async (date, explanation, goldenTimes) => {
+    ['2027-06-21', 'Polar day: the sun stays up', 'to 02:57', 'from 22:35'],
+    ['2027-12-21', 'Polar night: the sun stays down', 'from 10:29', 'to 12:55'],
+  ])('Tromsø on %s has no sunset but has golden light', async (date, explanation, morning, evening) => {
     await renderHome({ location: TROMSO, localTime: `${date} 09:00` });
     expect(screen.getByText('No sunset today')).toBeOnTheScreen();
     expect(screen.getByText(explanation)).toBeOnTheScreen();
-    expect(screen.getByLabelText(`Golden hour. ${goldenTimes}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Golden hour. Morning: ${morning}`)).toBeOnTheScreen();
+    expect(screen.getByLabelText(`Golden hour. Evening: ${evening}`)).toBeOnTheScreen();
   });
 
   it('marks a sunset after midnight', async () => {
@@ -180,6 +193,11 @@ describe('the night sky', () => {
   ])('shows %s', async (_description, expectedText) => {
     await renderHome();
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('offers no Milky Way settings under a full Moon', async () => {
+    await renderHome({ localTime: '2027-08-17 19:00' });
+    expect(screen.queryByText('Get Milky Way settings')).toBeNull();
   });
 
   it('keeps the night in progress after midnight', async () => {

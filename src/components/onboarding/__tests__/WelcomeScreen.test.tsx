@@ -24,9 +24,13 @@ it('asks for the location permission only after explaining it', async () => {
   const { services } = await startFirstRun();
   await press('Get started');
   expect(services.positioning.permissionRequestCount).toBe(0);
+});
 
-  await press(/^Use my/);
-  expect(await screen.findByText('Home is set to Lisbon')).toBeVisible();
+it('continues with the gear once the position is known', async () => {
+  await startFirstRun();
+  await press('Get started');
+  await press('Use my position');
+  expect(await screen.findByText('What do you shoot with?')).toBeVisible();
 });
 
 it('opens the assistant with the camera picked from the catalogue', async () => {

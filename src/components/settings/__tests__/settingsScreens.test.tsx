@@ -17,7 +17,7 @@ describe('More', () => {
   it.each([
     [/Fieldstop Pro/, '/pro'],
     [/Reminders/, '/reminders'],
-    [/Locations/, '/locations'],
+    [/Places/, '/locations'],
     [/Statistics/, '/statistics'],
     [/Lens finder/, '/gear/finder'],
     [/Settings/, '/settings'],

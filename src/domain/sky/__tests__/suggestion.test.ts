@@ -5,7 +5,7 @@ import { listOpportunities } from '../opportunities';
 import { getSkyCondition } from '../skyCondition';
 import { computeSkyDay, computeSkyNight } from '../skyDay';
 import type { ObserverLocation } from '../solarDay';
-import { choosePlannedSuggestion, chooseSuggestion } from '../suggestion';
+import { choosePlannedSuggestion, chooseSuggestion, createLightSuggestion } from '../suggestion';
 import { createSuggestionInputs } from '../suggestionInputs';
 import { formatLocalTime, LISBON, LONGYEARBYEN, parseLocalTime, TROMSO } from './skyFixtures';
 
@@ -122,4 +122,21 @@ test.each([
   [{ cloudCoverPct: 50, precipProbPct: 60 }, 'wet'],
 ])('the weather %j is the sky condition %s', (weather, expectedCondition) => {
   expect(getSkyCondition({ ...EMPTY_SNAPSHOT, ...weather })).toBe(expectedCondition);
+});
+
+describe('createLightSuggestion', () => {
+  function createMorningSuggestion(location: ObserverLocation, date: string) {
+    const { sun } = computeSkyDay(location, date);
+    return createLightSuggestion({ phase: 'golden', edge: 'morning' }, sun, { location, hours: [] });
+  }
+
+  it('refers to the middle of the chosen window', () => {
+    const { shootTime } = createMorningSuggestion(LISBON, '2027-08-06');
+    expect(formatLocalTime(LISBON, shootTime)).toMatch(/06:5[12]$/);
+  });
+
+  it('exposes for blue hour when the sun of a polar night stays far below the horizon', () => {
+    const inputs = createSuggestionInputs(createMorningSuggestion(TROMSO, '2027-12-21'));
+    expect(inputs.lightDetail).toBe('blueHour');
+  });
 });
