@@ -1,7 +1,9 @@
 import { captureScreen } from './captureScreen';
 
 captureScreen('shell-crash', {
-  path: '/',
+  path: '/statistics',
+  isPro: true,
+  sampleData: 'small',
   prepare: ({ services }) => {
     services.clock.now = () => {
       throw new Error('Simulated render failure');

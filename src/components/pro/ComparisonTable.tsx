@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { FREE_LIMITS } from '@/domain/records/freeLimits';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
+import { MAX_FONT_SCALE } from '@/theme/typography';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -22,12 +23,17 @@ function ComparisonRow({ feature, free, pro }: { feature: string; free?: string;
       <AppText variant="callout" style={styles.feature}>
         {feature}
       </AppText>
-      <AppText variant="secondary" align="center" style={styles.cell}>
+      <AppText
+        variant="secondary"
+        align="center"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+        style={styles.cell}
+      >
         {free ?? '–'}
       </AppText>
       <View style={styles.cell}>
         {pro ? (
-          <AppText variant="secondaryStrong" color="text">
+          <AppText variant="secondaryStrong" color="text" maxFontSizeMultiplier={MAX_FONT_SCALE.heading}>
             {pro}
           </AppText>
         ) : (

@@ -9,7 +9,8 @@ import { getBottomMargin, getTabContentInset, MIN_TOUCH_SIZE, SCREEN_MARGIN } fr
 import { useAppStore } from '@/hooks/useServices';
 import { getToastStore } from '@/store/toastStore';
 import { radius, spacing } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/ThemeContext';
+import { createThemedStyles, ThemeContext, useTheme } from '@/theme/ThemeContext';
+import { THEMES } from '@/theme/themes';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -21,6 +22,16 @@ const EXTENDED_DURATION_MS = 8000;
 
 /** Shows the toast that `useToast` requested, above the tab bar, the screen's footer and the keyboard. */
 export function ToastHost() {
+  const theme = useTheme();
+  // A light toast has too little contrast with the cards and the tab bar around it.
+  return (
+    <ThemeContext.Provider value={theme.name === 'light' ? THEMES.dark : theme}>
+      <ActiveToast />
+    </ThemeContext.Provider>
+  );
+}
+
+function ActiveToast() {
   const styles = useStyles();
   const { bottom: bottomInset } = useSafeAreaInsets();
   const isOnTab = useSegments()[0] === '(tabs)';
@@ -75,7 +86,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.raisedSurface,
-    boxShadow: `0 6px 24px ${colors.shadow}`,
+    boxShadow: `0 4px 16px ${colors.shadow}`,
   },
   errorToast: { borderColor: colors.danger },
   message: { flex: 1, paddingVertical: spacing.md },

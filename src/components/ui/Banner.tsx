@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
 import { radius, spacing } from '@/theme/metrics';
@@ -15,6 +15,9 @@ const TONES = {
   error: { background: 'dangerSurface', foreground: 'danger', icon: 'alert-circle' },
 } as const;
 
+/** At a font scale of 1. The action moves below a text that would be narrower. */
+const MIN_CONTENT_WIDTH = 165;
+
 interface BannerProps {
   tone?: keyof typeof TONES;
   icon?: IconName;
@@ -26,11 +29,12 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
+  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
   const { background, foreground, icon: toneIcon } = TONES[tone];
   const iconName = icon ?? toneIcon;
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <View role={tone === 'error' ? 'alert' : undefined} style={styles.content}>
+      <View role={tone === 'error' ? 'alert' : undefined} style={[styles.content, { flexBasis }]}>
         {iconName && <Icon name={iconName} color={foreground} />}
         <View style={styles.texts}>
           {!!title && <AppText variant="calloutStrong">{title}</AppText>}
@@ -56,7 +60,6 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 165,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { IconName } from '@/theme/icons';
 import { radius, spacing } from '@/theme/metrics';
@@ -7,6 +7,9 @@ import { createThemedStyles } from '@/theme/ThemeContext';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+
+/** Below this window height, divided by the font scale, the large halo pushes the actions off the screen. */
+const MIN_HEIGHT_FOR_LARGE_HALO = 700;
 
 interface EmptyStateProps {
   icon: IconName;
@@ -20,7 +23,8 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, isCompact, children }: EmptyStateProps) {
   const styles = useStyles();
-  const haloSize = isCompact ? 96 : 160;
+  const { height, fontScale } = useWindowDimensions();
+  const haloSize = isCompact || height / fontScale < MIN_HEIGHT_FOR_LARGE_HALO ? 96 : 160;
   const discSize = (haloSize * 2) / 3;
   return (
     <View style={styles.container}>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
 
@@ -42,14 +43,15 @@ export function FieldFrame({
   );
 }
 
-/** Lays fields out in equal columns. */
+/** Lays fields out in equal columns, or in one column where their labels and values would wrap. */
 export function FieldRow({ children }: { children: ReactNode[] }) {
+  const isStacked = useIsCompactLayout();
   return (
-    <View style={styles.row}>
+    <View style={isStacked ? styles.stack : styles.row}>
       {children.map(
         (child, index) =>
           child && (
-            <View key={index} style={styles.column}>
+            <View key={index} style={!isStacked && styles.column}>
               {child}
             </View>
           ),
@@ -78,5 +80,6 @@ const styles = StyleSheet.create({
   frame: { gap: 6 },
   text: { marginHorizontal: spacing.xs },
   row: { flexDirection: 'row', gap: spacing.md },
+  stack: { gap: spacing.md },
   column: { flex: 1 },
 });
