@@ -44,6 +44,26 @@ export async function expectExposure(
   await expect(figures.nth(2)).toHaveAccessibleName(`Adjust ISO, ${iso}`);
 }
 
+/** Runs in the page. IndexedDB starts a read transaction only after the earlier writes have committed. */
+async function waitForPendingWrites(): Promise<void> {
+  for (const { name = '' } of await indexedDB.databases()) {
+    await new Promise((resolve, reject) => {
+      const request = indexedDB.open(name);
+      request.onerror = reject;
+      request.onsuccess = () => {
+        const database = request.result;
+        database.transaction(Array.from(database.objectStoreNames)).oncomplete = resolve;
+      };
+    });
+  }
+}
+
+/** Reloads the preview at `path`, with everything that it has stored. */
+export async function restartApp(page: Page, path: string): Promise<void> {
+  await page.evaluate(waitForPendingWrites);
+  await page.goto(path);
+}
+
 /** Presses `buttonName`, and resolves to the path of the file that it downloads. */
 export async function downloadFile(page: Page, buttonName: ControlName): Promise<string> {
   const download = page.waitForEvent('download');

@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { completeIntroduction, expectExposure, pressControls } from './actions';
+import { completeIntroduction, expectExposure, pressControls, restartApp } from './actions';
 import { openPreview } from './openPreview';
 import { createLandscapeFile, pickPhotoFiles } from './pickPhotoFiles';
 
@@ -32,7 +32,7 @@ test('the first sheet is listed after a restart', async ({ page }) => {
   await pressControls(page, 'Wildlife', 'Settings', 'Save as sheet');
   await expect(page.getByRole('button', { name: 'View sheet' })).toBeVisible();
 
-  await page.goto('/');
+  await restartApp(page, '/');
   await pressControls(page, 'Journal', 'Sheets');
 
   await expect(page.getByRole('button', { name: /^Wildlife · sun/ })).toContainText(

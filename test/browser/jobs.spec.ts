@@ -9,6 +9,7 @@ import {
   expectExposure,
   pickSearchResult,
   pressControls,
+  restartApp,
   restoreFile,
 } from './actions';
 import { openPreview } from './openPreview';
@@ -107,7 +108,7 @@ test('shoot an indoor wedding, then import and rate the photos and read the stat
   });
 
   await test.step('read the statistics', async () => {
-    await page.goto('/journal');
+    await restartApp(page, '/journal');
     await pressControls(page, 'Statistics');
     await expect(page.getByText('3 of 4 rated 4+')).toBeVisible();
     await expect(page.getByRole('img', { name: /ISO 1600: 1 photo. ISO 3200: 2 photos/ })).toBeVisible();
@@ -163,7 +164,7 @@ test('report three stolen items, then restore on a new installation', async ({ p
   });
 
   await test.step('restore a backup from the introduction', async () => {
-    await page.goto('/export');
+    await restartApp(page, '/export');
     const backupPath = await downloadFile(page, 'Back up everything');
     const newPage = await (await browser.newContext({ baseURL })).newPage();
     await openPreview(newPage, '/', FIRST_RUN);

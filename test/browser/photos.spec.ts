@@ -1,6 +1,6 @@
 import { expect, test } from '@playwright/test';
 
-import { pressControls } from './actions';
+import { pressControls, restartApp } from './actions';
 import { openPreview } from './openPreview';
 import { createLandscapeFile, pickPhotoFiles } from './pickPhotoFiles';
 
@@ -14,7 +14,7 @@ test('an imported shoot has thumbnails after a restart', async ({ page }) => {
   await page.getByRole('button', { name: 'View gallery' }).click();
   await expect(page.getByRole('button', { name: CELL_NAME })).toHaveCount(2);
 
-  await page.reload();
+  await restartApp(page, GALLERY_PATH);
 
   const thumbnail = page.getByRole('button', { name: CELL_NAME }).first().locator('img');
   await expect(thumbnail).toHaveJSProperty('naturalWidth', 720);

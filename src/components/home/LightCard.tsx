@@ -68,12 +68,12 @@ export function LightCard({ sky }: { sky: Sky }) {
       <Touchable
         aria-label={label}
         onPress={() => showLightActions({ phase: type, edge })}
-        style={styles.timesCell}
+        style={layout.timesCell}
       >
         {renderTimes(cell, 'accentText')}
       </Touchable>
     ) : (
-      <View accessible aria-label={label} style={styles.timesCell}>
+      <View accessible aria-label={label} style={layout.timesCell}>
         {renderTimes(cell, 'text')}
       </View>
     );
@@ -123,19 +123,20 @@ const styles = StyleSheet.create({
   name: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: radius.pill },
   cell: { flex: 1 },
-  timesCell: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
 
 const columnLayout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   name: { width: '35%' },
   cells: { flex: 1, flexDirection: 'row' },
+  timesCell: { flex: 1, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
   cellText: { textAlign: 'right' },
 });
 
 const stackedLayout = StyleSheet.create({
-  row: { paddingTop: spacing.xs },
+  row: { gap: spacing.xs },
   name: { width: '100%' },
   cells: { flexDirection: 'row', gap: spacing.sm, paddingLeft: DOT_SIZE + spacing.sm },
+  timesCell: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingBottom: spacing.md },
   cellText: { textAlign: 'left' },
 });
