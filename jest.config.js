@@ -23,7 +23,8 @@ const sharedOptions = {
 
 /** `*.test.ts` runs in plain Node; `*.test.tsx` and the device services run with React Native's preset. */
 module.exports = {
-  testTimeout: 60_000,
+  // With a cold cache, the first screen test of a worker also transforms the whole app.
+  testTimeout: 300_000,
   projects: [
     {
       ...sharedOptions,
