@@ -15,7 +15,9 @@ interface RatingCardProps {
 export function RatingCard(props: RatingCardProps) {
   return (
     <Card style={styles.card}>
-      <AppText variant="label">{t('journal.editor.rating')}</AppText>
+      <AppText variant="label" style={styles.label}>
+        {t('journal.editor.rating')}
+      </AppText>
       <StarRatingInput label={t('journal.editor.rating')} {...props} />
     </Card>
   );
@@ -31,4 +33,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingRight: spacing.xs,
   },
+  // Applies on a narrow phone, where the stars move below the label.
+  label: { paddingVertical: spacing.xs },
 });

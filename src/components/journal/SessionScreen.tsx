@@ -101,7 +101,12 @@ export function SessionScreen({ session }: { session: Session }) {
       )}
       <SessionSheets session={session} />
       <SessionGear session={session} />
-      <Button variant="plainDanger" label={t('journal.detail.delete')} onPress={deleteAndLeave} />
+      <Button
+        variant="plainDanger"
+        icon="trash-outline"
+        label={t('journal.detail.delete')}
+        onPress={deleteAndLeave}
+      />
     </StackScreen>
   );
 }

@@ -16,7 +16,7 @@ export function PositionFailureBanner() {
       <Banner
         title={t('locations.device.refusedTitle')}
         message={t('locations.device.refusedMessage')}
-        action={{ label: t('common.openSettings'), variant: 'plain', onPress: openSettings }}
+        action={{ label: t('common.openSettings'), variant: 'tinted', onPress: openSettings }}
       />
     );
   }

@@ -17,6 +17,8 @@ const TONES = {
 
 /** At a font scale of 1. The action moves below a text that would be narrower. */
 const MIN_CONTENT_WIDTH = 165;
+/** Limits the growth of `MIN_CONTENT_WIDTH`, so that a short action stays beside large text. */
+const MAX_WIDTH_SCALE = 1.3;
 
 interface BannerProps {
   tone?: keyof typeof TONES;
@@ -29,7 +31,7 @@ interface BannerProps {
 
 export function Banner({ tone = 'info', icon, title, message, action }: BannerProps) {
   const { colors } = useTheme();
-  const flexBasis = MIN_CONTENT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis = MIN_CONTENT_WIDTH * Math.min(useWindowDimensions().fontScale, MAX_WIDTH_SCALE);
   const { background, foreground, icon: toneIcon } = TONES[tone];
   const iconName = icon ?? toneIcon;
   return (
@@ -52,7 +54,8 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    gap: spacing.md,
+    columnGap: spacing.md,
+    rowGap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radius.card,

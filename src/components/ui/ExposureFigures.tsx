@@ -14,7 +14,7 @@ const FIGURE_NAMES = ['shutter', 'aperture', 'iso'] as const;
 export type FigureName = (typeof FIGURE_NAMES)[number];
 
 /** Screen margins, card padding and column gaps around the three figures. */
-const RESERVED_WIDTH = 96;
+const RESERVED_WIDTH = 118;
 /** Average width of a figure's character, as a share of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
 
