@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { CARD_GAP } from '@/constants/layout';
 import { formatGearShortName } from '@/domain/gear/gearNames';
@@ -11,7 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { formatPercentage } from './formatPercentage';
 
-/** The cards stack on a screen that cannot give each this width. */
+/** The cards stack on a screen that cannot give each this width, multiplied by the font scale. */
 const MIN_CARD_WIDTH = 156;
 /** A longer figure does not fit `MIN_CARD_WIDTH` at full size. */
 const MAX_LARGE_FIGURE_LENGTH = 5;
@@ -24,8 +24,9 @@ interface FigureCardProps {
 }
 
 function FigureCard({ label, figure = t('common.missingValue'), detail, onPress }: FigureCardProps) {
+  const { fontScale } = useWindowDimensions();
   return (
-    <View style={styles.column}>
+    <View style={[styles.column, { flexBasis: MIN_CARD_WIDTH * fontScale }]}>
       <Card
         label={label}
         onPress={onPress}
@@ -80,6 +81,6 @@ export function HeadlineFigures({ statistics }: { statistics: Statistics }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: CARD_GAP },
-  column: { flexGrow: 1, flexBasis: MIN_CARD_WIDTH },
+  column: { flexGrow: 1, flexShrink: 1 },
   card: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.xxs },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -36,6 +36,7 @@ interface BottomSheetProps {
 export function BottomSheet(props: BottomSheetProps) {
   const { isOpen, title, eyebrow, onClose, footer, isFullHeight, usesNativeWindow = true, children } = props;
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   return (
@@ -44,6 +45,8 @@ export function BottomSheet(props: BottomSheetProps) {
       coverScreen={usesNativeWindow}
       statusBarTranslucent
       customBackdrop={<View style={styles.backdrop} />}
+      // Without it, the backdrop keeps its first width when the window is resized.
+      deviceWidth={width}
       backdropOpacity={1}
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
