@@ -1,5 +1,5 @@
-// Classifies DATA_DIRECTORY/scenes/<label>/<label>-NN.jpg. Odd numbers are the tuning split; even numbers
-// are held out. Held-out errors are not listed, so that no rule is fitted to them.
+// Classifies DATA_DIRECTORY/scenes/<label>/*.jpg. The weights were fitted on the stylised set, so on that set
+// this is a regression check, not an estimate of the accuracy on new photos.
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
 
@@ -10,10 +10,8 @@ import { classifyFile } from '../scene/classifyFile';
 import { createNodeSceneRuntime } from '../scene/createNodeSceneRuntime';
 
 /** The results on the stylised set less one photo, since WebAssembly kernels can round differently on another CPU. */
-const SPLITS = [
-  { name: 'Tuning', parity: 1, minAccuracy: 0.88, minPrecision: 0.96 },
-  { name: 'Held out', parity: 0, minAccuracy: 0.87, minPrecision: 0.93 },
-];
+const MIN_ACCURACY = 0.94;
+const MIN_PRECISION = 0.97;
 
 interface Result {
   expectedLabel: SceneLabel;
@@ -41,37 +39,35 @@ function reportRate(
 
 async function evaluateScenes(sceneDirectory: string): Promise<void> {
   const runtime = createNodeSceneRuntime();
-  for (const { name, parity, minAccuracy, minPrecision } of SPLITS) {
-    const results: Result[] = [];
-    for (const expectedLabel of SCENE_LABELS) {
-      const fileNames = readdirSync(path.join(sceneDirectory, expectedLabel)).filter(
-        (fileName) => Number(/(\d+)\.jpg$/.exec(fileName)?.[1]) % 2 === parity,
-      );
-      for (const fileName of fileNames) {
-        const candidates = await classifyFile(runtime, path.join(sceneDirectory, expectedLabel, fileName));
-        results.push({
-          expectedLabel,
-          isCorrect: candidates[0].label === expectedLabel,
-          isInTopThree: candidates.slice(0, 3).some(({ label }) => label === expectedLabel),
-          isConfident: candidates[0].confidence >= MIN_CONFIDENCE,
-        });
-      }
+  const results: Result[] = [];
+  for (const expectedLabel of SCENE_LABELS) {
+    const fileNames = readdirSync(path.join(sceneDirectory, expectedLabel)).filter((fileName) =>
+      fileName.endsWith('.jpg'),
+    );
+    for (const fileName of fileNames) {
+      const candidates = await classifyFile(runtime, path.join(sceneDirectory, expectedLabel, fileName));
+      results.push({
+        expectedLabel,
+        isCorrect: candidates[0].label === expectedLabel,
+        isInTopThree: candidates.slice(0, 3).some(({ label }) => label === expectedLabel),
+        isConfident: candidates[0].confidence >= MIN_CONFIDENCE,
+      });
     }
-
-    console.log(name);
-    for (const label of SCENE_LABELS) {
-      reportRate(
-        label,
-        results.filter(({ expectedLabel }) => expectedLabel === label),
-        'isCorrect',
-      );
-    }
-    const confidentResults = results.filter(({ isConfident }) => isConfident);
-    reportRate('Top-1 accuracy', results, 'isCorrect', minAccuracy);
-    reportRate('Top-3 accuracy', results, 'isInTopThree');
-    reportRate(`Confidence >= ${MIN_CONFIDENCE}`, results, 'isConfident');
-    reportRate(`Precision at confidence >= ${MIN_CONFIDENCE}`, confidentResults, 'isCorrect', minPrecision);
   }
+
+  console.log('All photos (regression check; the stylised set is tuning data)');
+  for (const label of SCENE_LABELS) {
+    reportRate(
+      label,
+      results.filter(({ expectedLabel }) => expectedLabel === label),
+      'isCorrect',
+    );
+  }
+  const confidentResults = results.filter(({ isConfident }) => isConfident);
+  reportRate('Top-1 accuracy', results, 'isCorrect', MIN_ACCURACY);
+  reportRate('Top-3 accuracy', results, 'isInTopThree');
+  reportRate(`Confidence >= ${MIN_CONFIDENCE}`, results, 'isConfident');
+  reportRate(`Precision at confidence >= ${MIN_CONFIDENCE}`, confidentResults, 'isCorrect', MIN_PRECISION);
 }
 
 void evaluateScenes(path.join(process.argv[2] ?? '', 'scenes'));

@@ -6,7 +6,7 @@ import { computeLuminance } from './luminance';
 import { measureLight, type LightMeasurement } from './measureLight';
 import { measureStructure } from './measureStructure';
 import { rankLabels, type SceneCandidate } from './rankLabels';
-import { scoreClasses, scoreMoonResemblance } from './scoreClasses';
+import { scoreClasses, scoreIndicators } from './scoreClasses';
 import type { SceneImage, SceneRuntime } from './types';
 
 export const SCENE_STAGES = ['readingPhoto', 'measuringLight', 'loadingModels', 'findingSubject'] as const;
@@ -48,7 +48,7 @@ async function runModels(
   ]);
   if (!logitBuffer) throw new Error('classifier must return 1 output: logits');
   const logits = new Uint8Array(logitBuffer);
-  return { classShares: scoreClasses(logits), moonResemblance: scoreMoonResemblance(logits), face };
+  return { classShares: scoreClasses(logits), indicatorScores: scoreIndicators(logits), face };
 }
 
 /**
@@ -76,8 +76,8 @@ export async function analyzeScene(
   const structure = measureStructure(luminance, image.aspectRatio);
 
   try {
-    const { classShares, moonResemblance, face } = await runModels(runtime, image, enterStage);
-    const candidates = rankLabels({ classShares, moonResemblance, face, structure, ev100, focal35Mm });
+    const { classShares, indicatorScores, face } = await runModels(runtime, image, enterStage);
+    const candidates = rankLabels({ classShares, indicatorScores, face, structure, ev100, focal35Mm });
     return { ev100, metadata, light: measureLight(image, luminance, face), candidates, modelError: null };
   } catch (error) {
     if (error instanceof AnalysisCancelledError) throw error;

@@ -78,10 +78,3 @@ export const IMAGENET_GROUPS: Record<string, ImageNetGroup> = {
       '402 403 415 420 421 432 433 448 487 488 514 517 547 552 559 567 571 594 644 651 684 700 760 777 820 876 880 890',
   },
 };
-
-/**
- * ImageNet has no Moon, so the classifier reports several round or luminous objects at once: jellyfish,
- * nematode, balloon, golf ball, gong, matchstick, Petri dish, ping-pong ball, planetarium, radio telescope,
- * spotlight and bubble.
- */
-export const MOON_LIKE_CLASSES = '108 112 418 575 578 645 713 723 728 756 819 972';

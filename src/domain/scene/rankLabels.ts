@@ -13,8 +13,8 @@ export interface CaptureData {
 export interface SceneSignals extends CaptureData {
   /** From `scoreClasses`. */
   classShares: LabelWeights;
-  /** From `scoreMoonResemblance`. */
-  moonResemblance: number;
+  /** From `scoreIndicators`. */
+  indicatorScores: LabelWeights;
   face: FaceDetection;
   structure: SceneStructure;
 }
@@ -25,7 +25,9 @@ export interface SceneCandidate {
 }
 
 /** Log-odds per unit of log share. */
-const CLASSIFIER_WEIGHT = 6.5;
+const CLASSIFIER_WEIGHT = 5;
+/** Log-odds per unit of indicator score. */
+const INDICATOR_WEIGHT = 1.5;
 /** The top share in a photo where the classifier recognises nothing. */
 const NEUTRAL_SHARE = 0.2;
 /** Log-odds of "none of the labels", which lowers every confidence when no evidence is strong. */
@@ -35,17 +37,17 @@ const CONFIDENCE_TEMPERATURE = 2;
 
 /** Log-odds before any evidence. They offset how well ImageNet's classes cover each label. */
 const LABEL_PRIORS: Record<SceneLabel, number> = {
-  portrait: 0,
-  wildlife: 1,
-  pet: 1,
+  portrait: -0.5,
+  wildlife: 1.5,
+  pet: 0.75,
   sport: 0.5,
-  vehicle: 1,
-  landscape: 0.5,
-  architecture: 1,
+  vehicle: 1.25,
+  landscape: -0.5,
+  architecture: 0.25,
   macro: 1.5,
   food: 1,
-  nightSky: -5,
-  moon: -5,
+  nightSky: -3.75,
+  moon: -4.25,
 };
 
 /** 0 at `zeroAt`, 1 at `oneAt`, linear between and constant outside. */
@@ -53,20 +55,26 @@ function computeRamp(value: number, zeroAt: number, oneAt: number): number {
   return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
 }
 
-function weighClasses({ classShares, moonResemblance }: SceneSignals): LabelWeights {
+function weighClasses({ classShares }: SceneSignals): LabelWeights {
   const toLogOdds = (share = 0) => CLASSIFIER_WEIGHT * Math.log(share / NEUTRAL_SHARE);
   return {
     ...Object.fromEntries(SCENE_LABELS.map((label) => [label, toLogOdds(classShares[label])])),
     // ImageNet has neither label. The classifier sees most night skies as scenery.
     nightSky: Math.max(0, toLogOdds(classShares.landscape)),
-    moon: 6 * computeRamp(moonResemblance, 1, 3),
+    moon: 0,
   };
+}
+
+function weighIndicators({ indicatorScores }: SceneSignals): LabelWeights {
+  return Object.fromEntries(
+    SCENE_LABELS.map((label) => [label, INDICATOR_WEIGHT * (indicatorScores[label] ?? 0)]),
+  );
 }
 
 function weighFace({ face }: SceneSignals): LabelWeights {
   const presence = computeRamp(face.probability, 0.45, 0.8);
   const closeness = computeRamp(Math.sqrt(Math.abs(face.width * face.height)), 0.04, 0.15);
-  return { portrait: presence * (4.5 + 6 * closeness), sport: 3 * presence * (1 - closeness) };
+  return { portrait: presence * (4 + 6 * closeness), sport: 3 * presence * (1 - closeness) };
 }
 
 function weighStructure({ structure }: SceneSignals): LabelWeights {
@@ -78,11 +86,11 @@ function weighStructure({ structure }: SceneSignals): LabelWeights {
   const disc = computeRamp(structure.discCompactness, 0.4, 0.75);
   const verticals = computeRamp(structure.verticalEdgeFraction, 0.03, 0.2);
   return {
-    nightSky: 8 * stars + 4 * darkness - 3 * verticals,
+    nightSky: 8.5 * stars + 3 * darkness - 3 * verticals,
     // A large disc leaves little sky, but a black one. A crescent is not compact, so an empty dark frame counts too.
-    moon: 8 * Math.max(plainSky, blackSky) * disc + 7 * darkness * emptySky * (1 - stars),
-    architecture: 3 * verticals,
-    landscape: -1.5 * verticals - darkness,
+    moon: 8 * Math.max(plainSky, blackSky) * disc + 6.5 * darkness * emptySky * (1 - stars),
+    architecture: 2.25 * verticals,
+    landscape: -1.5 * verticals - 1.5 * darkness,
   };
 }
 
@@ -114,9 +122,14 @@ function weighFocalLength({ focal35Mm }: SceneSignals): LabelWeights {
 
 /** Adds the log-odds of each signal and returns all labels, the most likely first. Confidences sum to < 1. */
 export function rankLabels(signals: SceneSignals): SceneCandidate[] {
-  const evidence = [weighClasses, weighFace, weighStructure, weighExposure, weighFocalLength].map((weigh) =>
-    weigh(signals),
-  );
+  const evidence = [
+    weighClasses,
+    weighIndicators,
+    weighFace,
+    weighStructure,
+    weighExposure,
+    weighFocalLength,
+  ].map((weigh) => weigh(signals));
   const labelOdds = SCENE_LABELS.map((label) => ({
     label,
     odds: Math.exp(

@@ -1,4 +1,5 @@
-import { IMAGENET_GROUPS, MOON_LIKE_CLASSES } from './imageNetGroups';
+import { IMAGENET_GROUPS } from './imageNetGroups';
+import { INDICATOR_CLASSES } from './indicatorClasses';
 import { SCENE_LABELS, type LabelWeights } from './sceneLabels';
 
 const CLASS_COUNT = 1001;
@@ -40,12 +41,18 @@ export function scoreClasses(logits: Uint8Array): LabelWeights {
   return Object.fromEntries(scores.map(({ label, score }) => [label, score / totalScore]));
 }
 
-function computeMean(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
+function computeMeanLogit(logits: Uint8Array, classes: string): number {
+  const classIndexes = parseClassIndexes(classes);
+  const total = classIndexes.reduce((sum, classIndex) => sum + (logits[classIndex] ?? 0), 0);
+  return (total * LOGIT_SCALE) / classIndexes.length;
 }
 
-/** The mean logit of `MOON_LIKE_CLASSES` above that of all classes: about 3 for the Moon, and 0 for most photos. */
-export function scoreMoonResemblance(logits: Uint8Array): number {
-  const moonLikeLogits = parseClassIndexes(MOON_LIKE_CLASSES).map((classIndex) => logits[classIndex] ?? 0);
-  return (computeMean(moonLikeLogits) - computeMean([...logits])) * LOGIT_SCALE;
+/** Per label, the mean logit of its positive `INDICATOR_CLASSES` minus that of its negative ones. */
+export function scoreIndicators(logits: Uint8Array): LabelWeights {
+  return Object.fromEntries(
+    Object.entries(INDICATOR_CLASSES).map(([label, { positive, negative }]) => [
+      label,
+      computeMeanLogit(logits, positive) - computeMeanLogit(logits, negative),
+    ]),
+  );
 }

@@ -15,7 +15,7 @@ const createShares = (shares: LabelWeights) => ({
 const NO_FACE = { probability: 0.1, centerX: 0.5, centerY: 0.5, width: 0.2, height: 0.2 };
 const NEUTRAL_SIGNALS: SceneSignals = {
   classShares: createShares({}),
-  moonResemblance: 0,
+  indicatorScores: {},
   face: NO_FACE,
   structure: measureImage(drawSceneImage((_x, y) => 80 + 120 * y)),
   ev100: null,
@@ -57,12 +57,12 @@ describe('rankLabels', () => {
   it.each([
     [0, 'macro'],
     [3, 'moon'],
-  ])('labels a disc on black with moonResemblance %i as %s', (moonResemblance, expectedLabel) => {
+  ])('labels a disc on black with a moon indicator score of %i as %s', (moon, expectedLabel) => {
     const disc = drawSceneImage((x, y) => (Math.hypot(x - 0.5, y - 0.5) < 0.4 ? 170 : 2));
     const classShares = createShares({ macro: 0.4 });
-    expect(getTopCandidate({ classShares, moonResemblance, structure: measureImage(disc) })?.label).toBe(
-      expectedLabel,
-    );
+    expect(
+      getTopCandidate({ classShares, indicatorScores: { moon }, structure: measureImage(disc) })?.label,
+    ).toBe(expectedLabel);
   });
 
   it('finds a crescent Moon', () => {

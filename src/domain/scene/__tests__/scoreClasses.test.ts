@@ -1,5 +1,6 @@
-import { IMAGENET_GROUPS, MOON_LIKE_CLASSES } from '../imageNetGroups';
-import { parseClassIndexes, scoreClasses, scoreMoonResemblance } from '../scoreClasses';
+import { IMAGENET_GROUPS } from '../imageNetGroups';
+import { INDICATOR_CLASSES } from '../indicatorClasses';
+import { parseClassIndexes, scoreClasses, scoreIndicators } from '../scoreClasses';
 
 function createLogits(logitsByClass: Record<number, number>): Uint8Array {
   return Uint8Array.from({ length: 1001 }, (_, classIndex) => logitsByClass[classIndex] ?? 60);
@@ -42,15 +43,21 @@ describe('scoreClasses', () => {
   });
 });
 
-describe('scoreMoonResemblance', () => {
-  it('is 0 for uniform logits', () => {
-    expect(scoreMoonResemblance(createLogits({}))).toBe(0);
+describe('scoreIndicators', () => {
+  const scoreMoon = (classes: string, logit: number) => {
+    const entries = parseClassIndexes(classes).map((classIndex) => [classIndex, logit]);
+    return scoreIndicators(createLogits(Object.fromEntries(entries))).moon ?? NaN;
+  };
+
+  it('is 0 for every label with uniform logits', () => {
+    expect(new Set(Object.values(scoreIndicators(createLogits({}))))).toEqual(new Set([0]));
   });
 
-  it('is higher for many plausible Moon-like classes than for a certain golf ball', () => {
-    const moonEntries = parseClassIndexes(MOON_LIKE_CLASSES).map((classIndex) => [classIndex, 100]);
-    expect(scoreMoonResemblance(createLogits(Object.fromEntries(moonEntries)))).toBeGreaterThan(
-      scoreMoonResemblance(createLogits({ 575: 230 })),
-    );
+  it('is higher for many plausible positive classes than for a certain golf ball', () => {
+    expect(scoreMoon(INDICATOR_CLASSES.moon.positive, 100)).toBeGreaterThan(scoreMoon('575', 230));
+  });
+
+  it('is below 0 when the negative classes are plausible', () => {
+    expect(scoreMoon(INDICATOR_CLASSES.moon.negative, 100)).toBeLessThan(0);
   });
 });
