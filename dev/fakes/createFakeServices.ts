@@ -23,7 +23,7 @@ import { FakeSystemTheme } from './FakeSystemTheme';
 import { FakeTextSharing } from './FakeTextSharing';
 
 /** Friday 6 August 2027, 19:23 in Lisbon. */
-export const DEFAULT_FAKE_TIME = Date.parse('2027-08-06T18:23:00Z');
+const DEFAULT_FAKE_TIME = Date.parse('2027-08-06T18:23:00Z');
 
 let generatedIdCount = 0;
 

@@ -1,9 +1,9 @@
 import type { AssistantStep } from '@/domain/exposure/assistantDraft';
 import { describeGear, describeLight, describeNdFilter } from '@/domain/exposure/describeInputs';
 import { formatEv } from '@/domain/exposure/formatExposure';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { useDialogs } from '@/hooks/useDialogs';
-import { openAssistantForm } from '@/hooks/useOpenAssistant';
+import { openAssistantForm } from '@/hooks/assistant/useOpenAssistant';
 import { t, translateMessage } from '@/i18n';
 
 import { ListGroup } from '../ui/ListGroup';

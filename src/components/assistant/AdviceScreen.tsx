@@ -1,10 +1,10 @@
 import { describeGear, describeShot } from '@/domain/exposure/describeInputs';
 import { formatSettingsText } from '@/domain/sheets/describeSettings';
-import { useBestSheet } from '@/hooks/useAdviceHistory';
-import { useAdviceSheet } from '@/hooks/useAdviceSheet';
-import { useAssistant } from '@/hooks/useAssistant';
-import { openAssistantForm } from '@/hooks/useOpenAssistant';
-import { openSheet, useShareText } from '@/hooks/useSheetActions';
+import { useBestSheet } from '@/hooks/assistant/useAdviceHistory';
+import { useAdviceSheet } from '@/hooks/assistant/useAdviceSheet';
+import { useAssistant } from '@/hooks/assistant/useAssistant';
+import { openAssistantForm } from '@/hooks/assistant/useOpenAssistant';
+import { openSheet, useShareText } from '@/hooks/sheets/useSheetActions';
 import { t, translateMessage } from '@/i18n';
 
 import { AttachButton } from '../sheets/AttachButton';

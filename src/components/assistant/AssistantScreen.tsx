@@ -3,7 +3,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { CARD_GAP, SCREEN_MARGIN } from '@/constants/layout';
 import { ASSISTANT_STEPS } from '@/domain/exposure/assistantDraft';
-import { useAssistant } from '@/hooks/useAssistant';
+import { useAssistant } from '@/hooks/assistant/useAssistant';
 import { useRequirePro } from '@/hooks/usePro';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';

@@ -1,6 +1,6 @@
 import { describeGear } from '@/domain/exposure/describeInputs';
 import { findBetterGear } from '@/domain/gear/findBestGear';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 
 import { Banner } from '../ui/Banner';

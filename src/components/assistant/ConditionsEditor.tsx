@@ -4,7 +4,7 @@ import { createLightChanges, type Conditions } from '@/domain/exposure/assistant
 import { formatElevation } from '@/domain/exposure/formatExposure';
 import { getSolarPhase } from '@/domain/sky/solarPhase';
 import { formatSpeed } from '@/domain/units/formatUnits';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { usePreference } from '@/hooks/usePreferences';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';

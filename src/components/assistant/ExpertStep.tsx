@@ -1,6 +1,6 @@
 import { SPEED_SYMBOLS } from '@/domain/units/formatUnits';
-import type { Assistant } from '@/hooks/useAssistant';
-import { useExpertForm } from '@/hooks/useExpertForm';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
+import { useExpertForm } from '@/hooks/assistant/useExpertForm';
 import { t } from '@/i18n';
 import { LIGHT_DIRECTIONS } from '@/types/assistant';
 

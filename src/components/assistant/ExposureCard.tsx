@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { setOverride } from '@/domain/exposure/assistantDraft';
 import type { ExposureSetting } from '@/domain/exposure/types';
 import { describeSettings } from '@/domain/sheets/describeSettings';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 import { radius, spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';

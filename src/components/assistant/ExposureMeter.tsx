@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 
 import { formatCompensation } from '@/domain/exposure/formatExposure';
-import { clamp } from '@/domain/exposure/interpolate';
+import { clamp } from '@/domain/math/clamp';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';

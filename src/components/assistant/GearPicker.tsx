@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { formatApertureRange, formatFocalRange, formatGearName } from '@/domain/gear/gearNames';
 import { hasFixedLens, isMountCompatible } from '@/domain/gear/optics';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useGearSelection } from '@/hooks/useGearSelection';
+import { useGearSelection } from '@/hooks/assistant/useGearSelection';
 import { t } from '@/i18n';
 import type { GearItem } from '@/types/gear';
 

@@ -1,7 +1,7 @@
 import { listFocalLengths } from '@/domain/exposure/gearChoice';
 import { getActiveLens } from '@/domain/exposure/resolveOptics';
 import { getCropFactor, getFocalRange } from '@/domain/gear/optics';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 import { SUPPORTS } from '@/types/assistant';
 

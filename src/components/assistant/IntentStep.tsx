@@ -1,5 +1,5 @@
 import { openProScreen } from '@/hooks/navigation';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 import { INTENTS, STYLES, type Style } from '@/types/assistant';
 

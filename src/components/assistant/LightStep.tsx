@@ -1,7 +1,7 @@
 import { createLightChanges } from '@/domain/exposure/assistantDraft';
 import { formatEv } from '@/domain/exposure/formatExposure';
 import { getLightDetails } from '@/domain/exposure/lightTable';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 
 import { Banner } from '../ui/Banner';

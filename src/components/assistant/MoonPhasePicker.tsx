@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { createLightChanges } from '@/domain/exposure/assistantDraft';
 import { RADIANS_PER_DEGREE } from '@/domain/sky/angles';
 import { getMoonState } from '@/domain/sky/moonState';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 import type { Choice } from '@/store/dialogStore';
 import { spacing } from '@/theme/metrics';

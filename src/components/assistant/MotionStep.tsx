@@ -1,5 +1,5 @@
 import { MOTION_CLASSES } from '@/domain/exposure/shutterLimits';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 import { MOTIONS } from '@/types/assistant';
 

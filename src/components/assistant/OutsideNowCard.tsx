@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { createLightChanges } from '@/domain/exposure/assistantDraft';
 import { openProScreen } from '@/hooks/navigation';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 
 import { Icon } from '../ui/Icon';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { describeGear, describeLight } from '@/domain/exposure/describeInputs';
 import { formatExposureSummary } from '@/domain/exposure/formatExposure';
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { useIsCompactLayout } from '@/hooks/useIsCompactLayout';
 import { t, translateMessage } from '@/i18n';
 import { spacing } from '@/theme/metrics';

@@ -1,4 +1,4 @@
-import type { Assistant } from '@/hooks/useAssistant';
+import type { Assistant } from '@/hooks/assistant/useAssistant';
 import { t } from '@/i18n';
 import { SUBJECTS } from '@/types/assistant';
 

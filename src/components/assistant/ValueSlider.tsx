@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
-import { clamp } from '@/domain/exposure/interpolate';
+import { clamp } from '@/domain/math/clamp';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { radius, spacing } from '@/theme/metrics';

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN } from '@/constants/layout';
 import { searchCatalog } from '@/domain/catalog/searchCatalog';
 import { formatGearName } from '@/domain/gear/gearNames';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalog } from '@/hooks/useBundledData';
 import { t } from '@/i18n';
 import type { CatalogEntry } from '@/types/catalog';
 import type { GearKind } from '@/types/gear';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import type { ExportFormat } from '@/domain/backup/files';
-import { useExport } from '@/hooks/useExport';
-import { useLastBackupText } from '@/hooks/useLastBackupText';
-import { useStopPrompt } from '@/hooks/useStopPrompt';
+import { useExport } from '@/hooks/dataTransfer/useExport';
+import { useLastBackupText } from '@/hooks/dataTransfer/useLastBackupText';
+import { useStopPrompt } from '@/hooks/dataTransfer/useStopPrompt';
 import { t } from '@/i18n';
 import { exportArchive, exportGearCsv, exportJson } from '@/store/dataTransfer/exportFiles';
 import { spacing } from '@/theme/metrics';

@@ -1,5 +1,5 @@
 import { formatByteCount } from '@/domain/backup/formatByteCount';
-import type { ExportState } from '@/hooks/useExport';
+import type { ExportState } from '@/hooks/dataTransfer/useExport';
 import { t } from '@/i18n';
 import type { ExportFile } from '@/services/Documents';
 import type { ExportResult } from '@/store/dataTransfer/exportFiles';

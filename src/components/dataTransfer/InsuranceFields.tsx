@@ -2,7 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP } from '@/constants/layout';
-import type { InsuranceForm } from '@/hooks/useInsuranceForm';
+import type { InsuranceForm } from '@/hooks/dataTransfer/useInsuranceForm';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 

@@ -2,8 +2,8 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useRef } from 'react';
 
-import { useExport } from '@/hooks/useExport';
-import { useInsuranceForm } from '@/hooks/useInsuranceForm';
+import { useExport } from '@/hooks/dataTransfer/useExport';
+import { useInsuranceForm } from '@/hooks/dataTransfer/useInsuranceForm';
 import { t } from '@/i18n';
 import { exportInsuranceReport } from '@/store/dataTransfer/exportInsuranceReport';
 import type { GearItem } from '@/types/gear';

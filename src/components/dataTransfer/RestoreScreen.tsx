@@ -1,7 +1,7 @@
 import { goBack, openProScreen } from '@/hooks/navigation';
 import { useRestorePurchase } from '@/hooks/usePurchase';
-import { useRestore } from '@/hooks/useRestore';
-import { useStopPrompt } from '@/hooks/useStopPrompt';
+import { useRestore } from '@/hooks/dataTransfer/useRestore';
+import { useStopPrompt } from '@/hooks/dataTransfer/useStopPrompt';
 import { t } from '@/i18n';
 
 import { Banner } from '../ui/Banner';

@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
 import { filterPhotos } from '@/domain/photos/galleryItems';
-import { useGalleryFilter, useGalleryPhotos } from '@/hooks/useGalleryPhotos';
-import { usePhotoSelection } from '@/hooks/usePhotoSelection';
+import { useGalleryFilter, useGalleryPhotos } from '@/hooks/photos/useGalleryPhotos';
+import { usePhotoSelection } from '@/hooks/photos/usePhotoSelection';
 import { useIsPro } from '@/hooks/usePro';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';

@@ -7,8 +7,8 @@ import { formatMonthYear } from '@/domain/time/formatDate';
 import { t } from '@/i18n';
 import type { Photo } from '@/types/photo';
 
-import { ListHeading } from '../journal/ListHeading';
 import { openPhoto } from '../photos/photoRoutes';
+import { ListHeading } from '../ui/ListHeading';
 import { useListProps } from '../ui/Screen';
 import { CELL_PADDING, GalleryCell } from './GalleryCell';
 

@@ -1,4 +1,4 @@
-import { useGearAttachments } from '@/hooks/useGearAttachments';
+import { useGearAttachments } from '@/hooks/gear/useGearAttachments';
 import { t } from '@/i18n';
 import { ATTACHMENT_FIELDS } from '@/store/gearAttachments';
 import type { GearItem } from '@/types/gear';

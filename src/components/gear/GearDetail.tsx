@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDate } from '@/domain/time/formatDate';
 import { goBack } from '@/hooks/navigation';
-import { openGearEditor, useDeleteGear } from '@/hooks/useGearActions';
+import { openGearEditor, useDeleteGear } from '@/hooks/gear/useGearActions';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import type { GearItem } from '@/types/gear';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { useController } from 'react-hook-form';
 
 import { goBack } from '@/hooks/navigation';
-import { useAttachmentPicker } from '@/hooks/useGearAttachments';
-import { useGearForm } from '@/hooks/useGearForm';
+import { useAttachmentPicker } from '@/hooks/gear/useGearAttachments';
+import { useGearForm } from '@/hooks/gear/useGearForm';
 import { t } from '@/i18n';
 import { ATTACHMENT_FIELDS } from '@/store/gearAttachments';
 import type { GearDraft } from '@/types/catalog';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP } from '@/constants/layout';
 import { searchGear, sortGear } from '@/domain/gear/searchGear';
-import { openGearCatalog } from '@/hooks/useGearActions';
+import { openGearCatalog } from '@/hooks/gear/useGearActions';
 import { useAppStore } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { getGearListStore } from '@/store/gearListStore';
@@ -16,9 +16,9 @@ import { EmptyState } from '../ui/EmptyState';
 import { useListProps } from '../ui/Screen';
 import { SearchField } from '../ui/SearchField';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { GEAR_KIND_ICONS } from './gearKindIcons';
 import { GearRow } from './GearRow';
 import { GearSummaryCard } from './GearSummaryCard';
-import { GEAR_KIND_ICONS } from './gearKindIcons';
 
 export function GearList({ items }: { items: readonly GearItem[] }) {
   const { selectedKind, selectKind } = useAppStore(getGearListStore, (state) => state);

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 
 import { getGearValue } from '@/domain/gear/gearValue';
-import { openGearEditor, useDeleteGear, useMoneyFormat } from '@/hooks/useGearActions';
+import { openGearEditor, useDeleteGear, useMoneyFormat } from '@/hooks/gear/useGearActions';
 import type { GearItem } from '@/types/gear';
 
 import { describeSpecification } from '../catalog/describeSpecification';

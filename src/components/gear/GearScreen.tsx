@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { openGearCatalog } from '@/hooks/useGearActions';
+import { openGearCatalog } from '@/hooks/gear/useGearActions';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 
@@ -12,12 +12,12 @@ import { TabScreen } from '../ui/Screen';
 import { GearList } from './GearList';
 
 export function GearScreen() {
-  const { items } = useCollection('gear');
+  const { items, status } = useCollection('gear');
   const hasItems = items.length > 0;
   return (
     <TabScreen
       title={t('gear.title')}
-      isScrollable={!hasItems}
+      isScrollable={status === 'ready' && !hasItems}
       actions={
         <>
           {hasItems && (

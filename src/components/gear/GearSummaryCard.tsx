@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { computeFocalCoverage } from '@/domain/gear/focalCoverage';
 import { computeTotalsByCurrency, getGearValue } from '@/domain/gear/gearValue';
-import { useMoneyFormat } from '@/hooks/useGearActions';
+import { useMoneyFormat } from '@/hooks/gear/useGearActions';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import type { GearItem } from '@/types/gear';

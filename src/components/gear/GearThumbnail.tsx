@@ -6,12 +6,13 @@ import { createThemedStyles, useTheme } from '@/theme/ThemeContext';
 import type { GearItem } from '@/types/gear';
 
 import { MediaImage } from '../ui/MediaImage';
+import { clamp } from '@/domain/math/clamp';
 
 type DrawnGear = Pick<GearItem, 'kind' | 'model' | 'focalMaxMm' | 'ndStops'>;
 
 /** The barrel grows with the focal length. */
 function LensShapes({ focalMaxMm = 50, accent }: { focalMaxMm?: number; accent: string }) {
-  const barrelLength = Math.min(25, Math.max(12, 4.5 * Math.log2(focalMaxMm / 4)));
+  const barrelLength = clamp(4.5 * Math.log2(focalMaxMm / 4), 12, 25);
   const left = 23 - barrelLength / 2;
   const right = left + barrelLength;
   return (

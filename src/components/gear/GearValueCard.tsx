@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { getGearValue, sumAmounts } from '@/domain/gear/gearValue';
-import { openGearEditor, useMoneyFormat } from '@/hooks/useGearActions';
+import { openGearEditor, useMoneyFormat } from '@/hooks/gear/useGearActions';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import type { GearItem } from '@/types/gear';

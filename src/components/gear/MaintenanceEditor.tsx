@@ -2,7 +2,7 @@ import { Controller } from 'react-hook-form';
 
 import { formatGearName } from '@/domain/gear/gearNames';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
-import { useMaintenanceForm } from '@/hooks/useMaintenanceForm';
+import { useMaintenanceForm } from '@/hooks/gear/useMaintenanceForm';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { MAINTENANCE_TYPES, type GearItem } from '@/types/gear';

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { sumAmounts } from '@/domain/gear/gearValue';
 import { formatDate } from '@/domain/time/formatDate';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
-import { useMoneyFormat } from '@/hooks/useGearActions';
+import { useMoneyFormat } from '@/hooks/gear/useGearActions';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import type { GearItem } from '@/types/gear';

@@ -1,5 +1,5 @@
 import { createGearDraft } from '@/domain/catalog/createGearDraft';
-import { useCatalog } from '@/hooks/useCatalog';
+import { useCatalog } from '@/hooks/useBundledData';
 import { usePreference } from '@/hooks/usePreferences';
 import type { GearKind } from '@/types/gear';
 

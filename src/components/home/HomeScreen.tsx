@@ -1,4 +1,4 @@
-import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { useActiveLocation } from '@/hooks/locations/useActiveLocation';
 
 import { LocationHome } from './LocationHome';
 import { NoLocationHome } from './NoLocationHome';

@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Touchable } from '@/components/ui/Touchable';
 import { MIN_TOUCH_SIZE } from '@/constants/layout';
 import type { PlannedLight } from '@/domain/sky/suggestion';
-import type { Sky } from '@/hooks/useSky';
+import type { Sky } from '@/hooks/home/useSky';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';
 import { radius, spacing } from '@/theme/metrics';

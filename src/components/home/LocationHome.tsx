@@ -5,8 +5,8 @@ import { DateTimeDialog } from '@/components/ui/DateTimeDialog';
 import { ForecastCard } from '@/components/weather/ForecastCard';
 import { getWeekday } from '@/domain/time/calendarDate';
 import { getDayBounds } from '@/domain/time/timeZone';
-import { useForecast } from '@/hooks/useForecast';
-import { useSky } from '@/hooks/useSky';
+import { useForecast } from '@/hooks/locations/useForecast';
+import { useSky } from '@/hooks/home/useSky';
 import { t } from '@/i18n';
 import type { GeoLocation } from '@/types/location';
 

@@ -9,7 +9,7 @@ import type { HorizonEvent } from '@/domain/sky/sunDay';
 import { formatDate } from '@/domain/time/formatDate';
 import { formatTime } from '@/domain/time/formatTime';
 import { getLocalDate } from '@/domain/time/timeZone';
-import type { Sky } from '@/hooks/useSky';
+import type { Sky } from '@/hooks/home/useSky';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';

@@ -2,10 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { NIGHT_SKY_INPUTS } from '@/domain/sky/suggestionInputs';
-import { useOpenAssistant } from '@/hooks/useOpenAssistant';
-import type { Sky } from '@/hooks/useSky';
-import { useSkyOutlook } from '@/hooks/useSkyOutlook';
-import { usePlanShot } from '@/hooks/useSuggestion';
+import { useOpenAssistant } from '@/hooks/assistant/useOpenAssistant';
+import type { Sky } from '@/hooks/home/useSky';
+import { useSkyOutlook } from '@/hooks/home/useSkyOutlook';
+import { usePlanShot } from '@/hooks/home/useSuggestion';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';

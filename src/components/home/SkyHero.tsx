@@ -4,9 +4,9 @@ import { Button } from '@/components/ui/Button';
 import { getSunPosition } from '@/domain/sky/skyPosition';
 import { formatTimeZone } from '@/domain/time/formatTime';
 import { isSameTimeZone } from '@/domain/time/utcOffset';
-import { useScrubbedTime } from '@/hooks/useScrubbedTime';
+import { useScrubbedTime } from '@/hooks/home/useScrubbedTime';
 import { useServices } from '@/hooks/useServices';
-import type { Sky } from '@/hooks/useSky';
+import type { Sky } from '@/hooks/home/useSky';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';
 

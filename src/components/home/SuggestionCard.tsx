@@ -5,9 +5,9 @@ import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { IconBadge } from '@/components/ui/IconBadge';
-import { useOpenAssistant } from '@/hooks/useOpenAssistant';
-import type { Sky } from '@/hooks/useSky';
-import { useSuggestion } from '@/hooks/useSuggestion';
+import { useOpenAssistant } from '@/hooks/assistant/useOpenAssistant';
+import type { Sky } from '@/hooks/home/useSky';
+import { useSuggestion } from '@/hooks/home/useSuggestion';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { spacing } from '@/theme/metrics';
 

@@ -3,7 +3,7 @@ import { formatGearShortName } from '@/domain/gear/gearNames';
 import type { Suggestion } from '@/domain/sky/suggestion';
 import { formatTime, type TimeFormat } from '@/domain/time/formatTime';
 import { containsTime } from '@/domain/time/interval';
-import type { ShotPlan } from '@/hooks/useSuggestion';
+import type { ShotPlan } from '@/hooks/home/useSuggestion';
 import { t } from '@/i18n';
 import type { Subject } from '@/types/assistant';
 

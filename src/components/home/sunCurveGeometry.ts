@@ -2,6 +2,7 @@ import type { SunCurvePoint } from '@/domain/sky/sunCurve';
 import { SUNRISE_ELEVATION_DEG } from '@/domain/sky/solarPhase';
 import { DAY_MS, MINUTE_MS } from '@/domain/time/durations';
 import { getDurationMs, type Interval } from '@/domain/time/interval';
+import { clamp } from '@/domain/math/clamp';
 
 export const CURVE_SKY_HEIGHT = 104;
 export const CURVE_GROUND_HEIGHT = 30;
@@ -58,7 +59,7 @@ export function wrapIntoRange(time: number, range: Interval): number {
 export function snapScrubTime(time: number, range: Interval): number {
   const firstStep = Math.ceil(range.start / SCRUB_STEP_MS);
   const lastStep = Math.floor(range.end / SCRUB_STEP_MS);
-  return Math.min(Math.max(Math.round(time / SCRUB_STEP_MS), firstStep), lastStep) * SCRUB_STEP_MS;
+  return clamp(Math.round(time / SCRUB_STEP_MS), firstStep, lastStep) * SCRUB_STEP_MS;
 }
 
 export function getTimeAtX(x: number, range: Interval, width: number): number {

@@ -3,11 +3,11 @@ import { createLightSuggestion, type PlannedLight } from '@/domain/sky/suggestio
 import { createSuggestionInputs } from '@/domain/sky/suggestionInputs';
 import { getWeekday } from '@/domain/time/calendarDate';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useForecast } from '@/hooks/useForecast';
-import { useOpenAssistant } from '@/hooks/useOpenAssistant';
+import { useForecast } from '@/hooks/locations/useForecast';
+import { useOpenAssistant } from '@/hooks/assistant/useOpenAssistant';
 import { useIsPro } from '@/hooks/usePro';
-import type { Sky } from '@/hooks/useSky';
-import { usePlanShot } from '@/hooks/useSuggestion';
+import type { Sky } from '@/hooks/home/useSky';
+import { usePlanShot } from '@/hooks/home/useSuggestion';
 import { t } from '@/i18n';
 
 import { describeShotPlan } from './describeSuggestion';

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { openSessionEditor } from '@/hooks/sessionRoutes';
+import { openSessionEditor } from '@/hooks/journal/sessionRoutes';
 import { usePersistedValue } from '@/hooks/usePersistedValue';
 import { useRecord } from '@/hooks/useRecords';
 import { t } from '@/i18n';

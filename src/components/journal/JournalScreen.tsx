@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_GAP, SCREEN_MARGIN } from '@/constants/layout';
-import { openSessionEditor } from '@/hooks/sessionRoutes';
-import { openSheetEditor } from '@/hooks/useSheetActions';
+import { openSessionEditor } from '@/hooks/journal/sessionRoutes';
+import { openSheetEditor } from '@/hooks/sheets/useSheetActions';
 import { t } from '@/i18n';
 
 import { GalleryGrid } from '../gallery/GalleryGrid';

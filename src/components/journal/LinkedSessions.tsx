@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createSessionIndex } from '@/domain/journal/sessionIndex';
-import { openFilteredSessions } from '@/hooks/sessionRoutes';
+import { openFilteredSessions } from '@/hooks/journal/sessionRoutes';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 

@@ -21,6 +21,7 @@ import { DateTimeField } from '../ui/DateTimeField';
 import { FieldRow } from '../ui/FieldFrame';
 import { FilterChip } from '../ui/FilterChip';
 import { IconButton } from '../ui/IconButton';
+import { OptionSheet } from '../ui/OptionSheet';
 import { SearchField } from '../ui/SearchField';
 import {
   describeMinRating,
@@ -29,7 +30,6 @@ import {
   listPlaceChoices,
   listRatingChoices,
 } from './listFilterChoices';
-import { OptionSheet } from './OptionSheet';
 
 const FILTERS_WITH_LONG_LISTS = {
   place: { field: 'placeLabel', emptyKey: 'journal.filter.noPlaces' },

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { computeSessionLight } from '@/domain/journal/sessionLight';
 import { getCoordinates } from '@/domain/journal/sessionLinks';
-import { openSessionEditor } from '@/hooks/sessionRoutes';
+import { openSessionEditor } from '@/hooks/journal/sessionRoutes';
 import { t, translateMessage } from '@/i18n';
 import { radius, spacing } from '@/theme/metrics';
 import type { Session } from '@/types/session';

@@ -2,9 +2,9 @@ import { router } from 'expo-router';
 
 import { formatGearName } from '@/domain/gear/gearNames';
 import { getSessionDate } from '@/domain/journal/sessionTime';
-import { useLinkSelection } from '@/hooks/useLinkSelection';
+import { useLinkSelection } from '@/hooks/journal/useLinkSelection';
 import { useCollection } from '@/hooks/useRecords';
-import { useLinkedRecords } from '@/hooks/useSessions';
+import { useLinkedRecords } from '@/hooks/journal/useSessions';
 import { t } from '@/i18n';
 import type { Session } from '@/types/session';
 

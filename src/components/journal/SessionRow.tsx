@@ -6,7 +6,7 @@ import { getSessionDate } from '@/domain/journal/sessionTime';
 import { getWeekday } from '@/domain/time/calendarDate';
 import { formatDate, formatWeekday } from '@/domain/time/formatDate';
 import { formatDegrees } from '@/domain/units/formatUnits';
-import { openSession } from '@/hooks/sessionRoutes';
+import { openSession } from '@/hooks/journal/sessionRoutes';
 import { usePreference } from '@/hooks/usePreferences';
 import { useRecordState } from '@/hooks/useRecords';
 import { t } from '@/i18n';

@@ -5,7 +5,7 @@ import { toggleId } from '@/domain/journal/sessionLinks';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 
-import { OptionSheet } from './OptionSheet';
+import { OptionSheet } from '../ui/OptionSheet';
 
 interface SettingsSheetPickerProps {
   isOpen: boolean;

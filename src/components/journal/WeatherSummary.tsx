@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatDistance, formatSpeed, formatTemperature } from '@/domain/units/formatUnits';
 import { getWeatherCondition } from '@/domain/weather/getWeatherCondition';
-import { useWeatherUnits } from '@/hooks/useNewSession';
+import { useWeatherUnits } from '@/hooks/journal/useNewSession';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import type { WeatherSnapshot } from '@/types/weather';

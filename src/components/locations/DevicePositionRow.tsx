@@ -2,7 +2,7 @@ import { useEffect, useRef } from 'react';
 import { ActivityIndicator } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDevicePosition } from '@/hooks/useDevicePosition';
+import { useDevicePosition } from '@/hooks/locations/useDevicePosition';
 import { t } from '@/i18n';
 import { useTheme } from '@/theme/ThemeContext';
 import type { GeoLocation } from '@/types/location';

@@ -15,7 +15,7 @@ import { goBack } from '@/hooks/navigation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useDiscardPrompt } from '@/hooks/useDiscardPrompt';
-import { useResolvedLocation } from '@/hooks/useResolvedLocation';
+import { useResolvedLocation } from '@/hooks/locations/useResolvedLocation';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { saveAndSelectLocation, updateSavedLocation } from '@/store/locations/locationSelectionStore';

@@ -5,7 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { CARD_GAP, SCREEN_MARGIN } from '@/constants/layout';
 import { toGeoLocation } from '@/domain/locations/toGeoLocation';
 import { normalizeSearchText, splitSearchTerms } from '@/domain/text/normalizeSearchText';
-import { useCityIndex } from '@/hooks/useCityIndex';
+import { useCityIndex } from '@/hooks/useBundledData';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import type { GeoLocation, SavedLocation } from '@/types/location';

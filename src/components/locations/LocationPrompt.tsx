@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDevicePosition } from '@/hooks/useDevicePosition';
+import { useDevicePosition } from '@/hooks/locations/useDevicePosition';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { getDevicePositionStore } from '@/store/locations/devicePositionStore';

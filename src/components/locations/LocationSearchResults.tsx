@@ -6,7 +6,7 @@ import { parseCoordinates } from '@/domain/locations/parseCoordinates';
 import { searchCities } from '@/domain/locations/searchCities';
 import { toGeoLocation } from '@/domain/locations/toGeoLocation';
 import { formatTimeZone } from '@/domain/time/formatTime';
-import { useResolvedLocation } from '@/hooks/useResolvedLocation';
+import { useResolvedLocation } from '@/hooks/locations/useResolvedLocation';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { GeoLocation } from '@/types/location';

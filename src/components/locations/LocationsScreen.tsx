@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 
 import { goBack } from '@/hooks/navigation';
-import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { useActiveLocation } from '@/hooks/locations/useActiveLocation';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';

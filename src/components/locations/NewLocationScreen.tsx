@@ -1,5 +1,5 @@
 import { parseCoordinates } from '@/domain/locations/parseCoordinates';
-import { useResolvedLocation } from '@/hooks/useResolvedLocation';
+import { useResolvedLocation } from '@/hooks/locations/useResolvedLocation';
 import { t } from '@/i18n';
 
 import { LoadingState } from '../ui/LoadingState';

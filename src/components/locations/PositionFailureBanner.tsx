@@ -1,5 +1,5 @@
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import { useDevicePosition } from '@/hooks/useDevicePosition';
+import { useDevicePosition } from '@/hooks/locations/useDevicePosition';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 

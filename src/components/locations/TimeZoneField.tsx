@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CARD_GAP, SCREEN_MARGIN } from '@/constants/layout';
 import { listTimeZonesByDistance, searchTimeZones } from '@/domain/locations/searchTimeZones';
 import { formatTime, formatTimeZone } from '@/domain/time/formatTime';
-import { useCityIndex } from '@/hooks/useCityIndex';
+import { useCityIndex } from '@/hooks/useBundledData';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { t } from '@/i18n';

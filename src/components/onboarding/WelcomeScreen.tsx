@@ -2,8 +2,8 @@ import { router, useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 
-import { useActiveLocation } from '@/hooks/useActiveLocation';
-import { useAssistantGear } from '@/hooks/useAssistantGear';
+import { useActiveLocation } from '@/hooks/locations/useActiveLocation';
+import { useAssistantGear } from '@/hooks/assistant/useAssistantGear';
 import { useFinishIntroduction } from '@/hooks/useFinishIntroduction';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';

@@ -1,7 +1,7 @@
 import { createGearDraft } from '@/domain/catalog/createGearDraft';
 import { formatGearName } from '@/domain/gear/gearNames';
 import type { GearSuggestion } from '@/domain/photos/photoGear';
-import { type GearAddition, useAddSuggestedGear } from '@/hooks/useAddSuggestedGear';
+import { type GearAddition, useAddSuggestedGear } from '@/hooks/photos/useAddSuggestedGear';
 import { useDialogs } from '@/hooks/useDialogs';
 import { usePreference } from '@/hooks/usePreferences';
 import { useCollection } from '@/hooks/useRecords';

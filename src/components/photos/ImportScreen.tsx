@@ -1,5 +1,5 @@
 import { useDialogs } from '@/hooks/useDialogs';
-import { type PhotoSource, usePhotoImport } from '@/hooks/usePhotoImport';
+import { type PhotoSource, usePhotoImport } from '@/hooks/photos/usePhotoImport';
 import { t } from '@/i18n';
 import type { Session } from '@/types/session';
 

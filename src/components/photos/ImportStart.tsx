@@ -1,5 +1,5 @@
 import { openProScreen } from '@/hooks/navigation';
-import type { PhotoSource } from '@/hooks/usePhotoImport';
+import type { PhotoSource } from '@/hooks/photos/usePhotoImport';
 import { useIsPro } from '@/hooks/usePro';
 import { t } from '@/i18n';
 import type { Session } from '@/types/session';

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { goBack } from '@/hooks/navigation';
-import { useGalleryFilter } from '@/hooks/useGalleryPhotos';
-import { usePhotoGear } from '@/hooks/usePhotoGear';
+import { useGalleryFilter } from '@/hooks/photos/useGalleryPhotos';
+import { usePhotoGear } from '@/hooks/photos/usePhotoGear';
 import { useCollection } from '@/hooks/useRecords';
 import { t } from '@/i18n';
 import { type ImportOutcome, isRetryable } from '@/store/photos/importPhotos';

@@ -11,9 +11,9 @@ import { updateRecord } from '@/store/records/editRecords';
 import type { Photo } from '@/types/photo';
 
 import { GEAR_KIND_ICONS } from '../gear/gearKindIcons';
-import { OptionSheet } from '../journal/OptionSheet';
 import { ListGroup } from '../ui/ListGroup';
 import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/OptionSheet';
 import { SectionLabel } from '../ui/SectionLabel';
 
 export function LinkedGear({ photo }: { photo: Photo }) {

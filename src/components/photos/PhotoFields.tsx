@@ -1,7 +1,7 @@
 import { formatCompensation } from '@/domain/exposure/formatExposure';
 import { formatCoordinates } from '@/domain/locations/formatCoordinates';
 import { formatFocalLength, formatTakenAt } from '@/domain/photos/formatPhoto';
-import type { PhotoGearNames } from '@/hooks/usePhotoGear';
+import type { PhotoGearNames } from '@/hooks/photos/usePhotoGear';
 import { usePreference } from '@/hooks/usePreferences';
 import { t } from '@/i18n';
 import type { PhotoDraft } from '@/types/photo';

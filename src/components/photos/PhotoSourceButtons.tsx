@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { PhotoSource } from '@/hooks/usePhotoImport';
+import type { PhotoSource } from '@/hooks/photos/usePhotoImport';
 import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';

@@ -1,5 +1,5 @@
 import { hasCameraSettings } from '@/domain/photos/createSheetFromPhoto';
-import { usePhotoSheet } from '@/hooks/usePhotoSheet';
+import { usePhotoSheet } from '@/hooks/photos/usePhotoSheet';
 import { t } from '@/i18n';
 import type { PhotoDraft } from '@/types/photo';
 

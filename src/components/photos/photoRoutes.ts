@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import type { PhotoListParams } from '@/hooks/usePhotoPaging';
+import type { PhotoListParams } from '@/hooks/photos/usePhotoPaging';
 
 export function openPhoto(id: string, listParams: PhotoListParams = {}): void {
   router.push({ pathname: '/photos/[id]', params: { id, ...listParams } });

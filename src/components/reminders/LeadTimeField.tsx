@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { FieldFrame, useFieldBoxStyles } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { clamp } from '@/domain/math/clamp';
 
 const STEP_MINUTES = 5;
 const PRESET_MINUTES = [10, 20, 30, 60];
@@ -21,7 +22,7 @@ export function LeadTimeField({ value, onChange }: { value: number; onChange(min
 
   function changeBy(minuteCount: number): void {
     haptics.playTick();
-    onChange(Math.min(Math.max(value + minuteCount, 0), MAX_MINUTES_BEFORE));
+    onChange(clamp(value + minuteCount, 0, MAX_MINUTES_BEFORE));
   }
 
   return (

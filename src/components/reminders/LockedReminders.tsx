@@ -5,7 +5,7 @@ import {
   reminderFormSchema,
   type ReminderPreset,
 } from '@/domain/reminders/reminderForm';
-import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { useActiveLocation } from '@/hooks/locations/useActiveLocation';
 import { t } from '@/i18n';
 
 import { LockedFeature } from '../pro/LockedFeature';

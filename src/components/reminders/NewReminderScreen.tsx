@@ -1,5 +1,5 @@
 import { createReminderFormValues, type ReminderPreset } from '@/domain/reminders/reminderForm';
-import { useActiveLocation } from '@/hooks/useActiveLocation';
+import { useActiveLocation } from '@/hooks/locations/useActiveLocation';
 import { useIsPro } from '@/hooks/usePro';
 import { t } from '@/i18n';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ReminderRule } from '@/domain/reminders/reminderOccurrences';
-import { useNextOccurrence } from '@/hooks/useNextOccurrence';
+import { useNextOccurrence } from '@/hooks/reminders/useNextOccurrence';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeLeadTime, describeWeekdays } from '@/domain/reminders/describeReminder';
 import { useAsyncAction } from '@/hooks/useAsyncAction';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
-import { useNextOccurrence } from '@/hooks/useNextOccurrence';
+import { useNextOccurrence } from '@/hooks/reminders/useNextOccurrence';
 import { useAppStore, useServices } from '@/hooks/useServices';
 import { t, translateMessage } from '@/i18n';
 import { updateRecord } from '@/store/records/editRecords';

@@ -10,6 +10,7 @@ import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { ChipWrap } from '../ui/Chip';
+import { clamp } from '@/domain/math/clamp';
 
 const CHART_HEIGHT = 84;
 const BAR_WIDTH = 0.7;
@@ -25,7 +26,7 @@ function createBarPaths(histogram: readonly number[]): string[] {
   );
   return histogram.map((fraction, index) => {
     const scaledHeight = (fraction / referenceFraction) * REFERENCE_HEIGHT_FRACTION * CHART_HEIGHT;
-    const height = Math.min(CHART_HEIGHT, Math.max(MIN_BAR_HEIGHT, scaledHeight));
+    const height = clamp(scaledHeight, MIN_BAR_HEIGHT, CHART_HEIGHT);
     return `M${index + (1 - BAR_WIDTH) / 2} ${CHART_HEIGHT}v${-height}h${BAR_WIDTH}v${height}z`;
   });
 }

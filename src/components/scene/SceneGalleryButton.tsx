@@ -1,4 +1,4 @@
-import { type SceneFields, useScenePhoto } from '@/hooks/useScenePhoto';
+import { type SceneFields, useScenePhoto } from '@/hooks/scene/useScenePhoto';
 import { t } from '@/i18n';
 import type { AnalysedPhoto } from '@/store/photos/analysePhoto';
 

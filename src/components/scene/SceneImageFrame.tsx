@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SCREEN_MARGIN } from '@/constants/layout';
-import { clamp } from '@/domain/exposure/interpolate';
+import { clamp } from '@/domain/math/clamp';
 import type { ResizedImage } from '@/services/ImageResizer';
 import { radius, spacing } from '@/theme/metrics';
 

@@ -1,6 +1,6 @@
 import type { SceneAnalysis } from '@/domain/scene/analyzeScene';
 import { hasImpliedLight, isExposedForSky } from '@/domain/scene/createSceneInputs';
-import type { SceneAdvice } from '@/hooks/useSceneAdvice';
+import type { SceneAdvice } from '@/hooks/scene/useSceneAdvice';
 import { t } from '@/i18n';
 
 import { LightPicker } from '../assistant/LightPicker';

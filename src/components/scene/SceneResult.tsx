@@ -1,8 +1,8 @@
 import { formatEv } from '@/domain/exposure/formatExposure';
 import { composeNarrative } from '@/domain/scene/composeNarrative';
 import { useDialogs } from '@/hooks/useDialogs';
-import { useSceneAdvice } from '@/hooks/useSceneAdvice';
-import type { SceneSession, SceneSource } from '@/hooks/useSceneAnalysis';
+import { useSceneAdvice } from '@/hooks/scene/useSceneAdvice';
+import type { SceneSession, SceneSource } from '@/hooks/scene/useSceneAnalysis';
 import { t, translateMessage } from '@/i18n';
 import type { SceneState } from '@/store/scene/analyzeScenePhoto';
 

@@ -1,5 +1,5 @@
 import { useIsPro } from '@/hooks/usePro';
-import { useSceneAnalysis } from '@/hooks/useSceneAnalysis';
+import { useSceneAnalysis } from '@/hooks/scene/useSceneAnalysis';
 import { t } from '@/i18n';
 
 import { LockedFeature } from '../pro/LockedFeature';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { describeGear } from '@/domain/exposure/describeInputs';
 import { formatCompensation, formatWhiteBalance } from '@/domain/exposure/formatExposure';
 import type { Advice } from '@/domain/exposure/types';
-import { useAssistantGear } from '@/hooks/useAssistantGear';
+import { useAssistantGear } from '@/hooks/assistant/useAssistantGear';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 

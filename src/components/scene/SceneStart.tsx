@@ -1,5 +1,5 @@
 import { useAsyncAction } from '@/hooks/useAsyncAction';
-import type { SceneSession } from '@/hooks/useSceneAnalysis';
+import type { SceneSession } from '@/hooks/scene/useSceneAnalysis';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import type { SceneFailureReason } from '@/store/scene/analyzeScenePhoto';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useStore } from 'zustand';
 
-import { useLastBackupText } from '@/hooks/useLastBackupText';
+import { useLastBackupText } from '@/hooks/dataTransfer/useLastBackupText';
 import { useServices } from '@/hooks/useServices';
 import { t } from '@/i18n';
 import { countUnreadableRecords } from '@/store/dataTransfer/countUnreadableRecords';

@@ -1,7 +1,7 @@
 import { formatByteCount } from '@/domain/backup/formatByteCount';
-import { useDeleteAllData } from '@/hooks/useDeleteAllData';
+import { useDeleteAllData } from '@/hooks/dataTransfer/useDeleteAllData';
 import { useServices } from '@/hooks/useServices';
-import { useStorageUsage } from '@/hooks/useStorageUsage';
+import { useStorageUsage } from '@/hooks/dataTransfer/useStorageUsage';
 import { t } from '@/i18n';
 
 import { InfoRow } from '../ui/InfoRow';

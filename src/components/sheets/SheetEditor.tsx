@@ -1,6 +1,6 @@
 import { Controller } from 'react-hook-form';
 
-import { useSheetForm } from '@/hooks/useSheetForm';
+import { useSheetForm } from '@/hooks/sheets/useSheetForm';
 import { t } from '@/i18n';
 import { AF_MODES, METERING_MODES, type SettingsSheet } from '@/types/sheet';
 

@@ -6,10 +6,10 @@ import { CARD_GAP } from '@/constants/layout';
 import { formatDate } from '@/domain/time/formatDate';
 import { normalizeSearchText } from '@/domain/text/normalizeSearchText';
 import { getLocalDate } from '@/domain/time/timeZone';
-import { openAssistantForm } from '@/hooks/useOpenAssistant';
+import { openAssistantForm } from '@/hooks/assistant/useOpenAssistant';
 import { useCollection } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { openSheetEditor, useDeleteSheet } from '@/hooks/useSheetActions';
+import { openSheetEditor, useDeleteSheet } from '@/hooks/sheets/useSheetActions';
 import { t } from '@/i18n';
 import type { SettingsSheet } from '@/types/sheet';
 

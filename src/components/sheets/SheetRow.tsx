@@ -3,7 +3,7 @@ import type { AccessibilityProps } from 'react-native';
 
 import { formatExposureSummary } from '@/domain/exposure/formatExposure';
 import { useRecord } from '@/hooks/useRecords';
-import { openSheet } from '@/hooks/useSheetActions';
+import { openSheet } from '@/hooks/sheets/useSheetActions';
 import type { SettingsSheet } from '@/types/sheet';
 
 import { SUBJECT_ICONS } from '../assistant/subjectIcons';

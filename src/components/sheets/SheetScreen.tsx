@@ -5,10 +5,15 @@ import { describeSettings, formatSettingsText } from '@/domain/sheets/describeSe
 import { formatDate } from '@/domain/time/formatDate';
 import { getLocalDate } from '@/domain/time/timeZone';
 import { goBack } from '@/hooks/navigation';
-import { useOpenAssistant } from '@/hooks/useOpenAssistant';
+import { useOpenAssistant } from '@/hooks/assistant/useOpenAssistant';
 import { useCollection, useRecord } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
-import { openAttachToSession, openSheetEditor, useDeleteSheet, useShareText } from '@/hooks/useSheetActions';
+import {
+  openAttachToSession,
+  openSheetEditor,
+  useDeleteSheet,
+  useShareText,
+} from '@/hooks/sheets/useSheetActions';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import type { SettingsSheet } from '@/types/sheet';

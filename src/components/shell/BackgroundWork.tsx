@@ -1,8 +1,8 @@
 import { useExpiredMediaRemoval } from '@/hooks/useExpiredMediaRemoval';
-import { usePendingPickRecovery } from '@/hooks/usePendingPickRecovery';
+import { usePendingPickRecovery } from '@/hooks/photos/usePendingPickRecovery';
 import { usePurchaseUpdates } from '@/hooks/usePurchase';
-import { useReminderScheduling } from '@/hooks/useReminderScheduling';
-import { useSyncScheduling } from '@/hooks/useSyncScheduling';
+import { useReminderScheduling } from '@/hooks/reminders/useReminderScheduling';
+import { useSyncScheduling } from '@/hooks/sync/useSyncScheduling';
 
 /** Runs the work that belongs to no screen. */
 export function BackgroundWork() {

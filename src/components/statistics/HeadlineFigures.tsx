@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { CARD_GAP } from '@/constants/layout';
 import { formatGearShortName } from '@/domain/gear/gearNames';
 import { getKeeperRate, type LensUsage, type Statistics } from '@/domain/journal/computeStatistics';
-import { useOpenLensUsage } from '@/hooks/useStatistics';
+import { useOpenLensUsage } from '@/hooks/journal/useStatistics';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 

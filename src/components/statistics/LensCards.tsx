@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { formatGearName } from '@/domain/gear/gearNames';
 import { getKeeperRate, type LensUsage, type Statistics } from '@/domain/journal/computeStatistics';
-import { useOpenLensUsage } from '@/hooks/useStatistics';
+import { useOpenLensUsage } from '@/hooks/journal/useStatistics';
 import { t } from '@/i18n';
 
 import { AppText } from '../ui/AppText';

@@ -5,7 +5,7 @@ import { getMonthRange, MONTHS_PER_YEAR } from '@/domain/journal/calendarMonth';
 import type { MonthCount } from '@/domain/journal/computeStatistics';
 import { groupByYear } from '@/domain/journal/groupByYear';
 import { formatMonth, formatMonthYear } from '@/domain/time/formatDate';
-import { openFilteredSessions } from '@/hooks/sessionRoutes';
+import { openFilteredSessions } from '@/hooks/journal/sessionRoutes';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 

@@ -6,10 +6,10 @@ import {
   type Statistics,
   type StatisticsPeriod,
 } from '@/domain/journal/computeStatistics';
-import { openSessionEditor } from '@/hooks/sessionRoutes';
+import { openSessionEditor } from '@/hooks/journal/sessionRoutes';
 import { useIsPro } from '@/hooks/usePro';
 import { useRecordState } from '@/hooks/useRecords';
-import { useStatistics } from '@/hooks/useStatistics';
+import { useStatistics } from '@/hooks/journal/useStatistics';
 import { t } from '@/i18n';
 
 import { Button } from '../ui/Button';

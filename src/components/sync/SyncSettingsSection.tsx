@@ -1,5 +1,5 @@
 import { useIsPro } from '@/hooks/usePro';
-import { useSyncControls } from '@/hooks/useSyncControls';
+import { useSyncControls } from '@/hooks/sync/useSyncControls';
 import { t } from '@/i18n';
 
 import { useLockSheet } from '../pro/useLockSheet';

@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { openProScreen } from '@/hooks/navigation';
-import { useSyncSummary } from '@/hooks/useSyncSummary';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { t, translateMessage } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import { useTheme } from '@/theme/ThemeContext';

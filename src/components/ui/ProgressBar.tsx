@@ -2,11 +2,12 @@ import { View } from 'react-native';
 
 import { radius } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/ThemeContext';
+import { clamp } from '@/domain/math/clamp';
 
 /** `fraction` is from 0 to 1. */
 export function ProgressBar({ fraction, label }: { fraction: number; label: string }) {
   const styles = useStyles();
-  const percentage = Math.round(Math.min(1, Math.max(0, fraction)) * 100);
+  const percentage = Math.round(clamp(fraction, 0, 1) * 100);
   return (
     <View
       accessible

@@ -16,7 +16,7 @@ type TextFieldProps = FieldFrameProps &
     suffix?: string;
   };
 
-export function TextField({
+function TextField({
   label,
   error,
   hint,

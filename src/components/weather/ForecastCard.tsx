@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { HOUR_MS } from '@/domain/time/durations';
 import { createForecastStrip } from '@/domain/weather/createForecastStrip';
 import { useCurrentTime } from '@/hooks/useCurrentTime';
-import { useForecast } from '@/hooks/useForecast';
+import { useForecast } from '@/hooks/locations/useForecast';
 import { t } from '@/i18n';
 import type { GeoLocation } from '@/types/location';
 

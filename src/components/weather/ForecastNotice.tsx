@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import type { LocationForecast } from '@/hooks/useForecast';
+import type { LocationForecast } from '@/hooks/locations/useForecast';
 import { t } from '@/i18n';
 import type { IconName } from '@/theme/icons';
 import { radius, spacing } from '@/theme/metrics';

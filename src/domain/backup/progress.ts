@@ -1,3 +1,5 @@
+import { yieldToEventLoop } from '../time/yieldToEventLoop';
+
 /**
  * Reports the completed fraction (0 to 1) of a task. Awaiting it lets the event loop run, and it
  * rejects with `TaskCancelledError` once the task is cancelled.
@@ -25,7 +27,7 @@ export function createProgressReporter({
   return async (fraction) => {
     if (!signal.aborted && getMonotonicMs() - sliceStartMs >= TIME_SLICE_MS) {
       onProgress(fraction);
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceStartMs = getMonotonicMs();
     }
     if (signal.aborted) throw new TaskCancelledError('The task was cancelled');

@@ -1,8 +1,8 @@
+import { clamp } from '../math/clamp';
 import type { Adjustment, AdjustmentOrder } from './balanceExposure';
 import { chooseAperture, usesPortraitRule } from './chooseAperture';
 import { includesSky } from './daylight';
 import type { LightEstimate } from './estimateLight';
-import { clamp } from './interpolate';
 import type { Optics } from './resolveOptics';
 import {
   BASE_ISO,

@@ -1,5 +1,6 @@
 import type { Message } from '@/i18n/types';
 
+import { clamp } from '../math/clamp';
 import { formatLength, formatSpeed } from '../units/formatUnits';
 import { includesSky } from './daylight';
 import type { LightEstimate } from './estimateLight';
@@ -10,7 +11,6 @@ import {
   computeNpfShutterS,
 } from './focusGeometry';
 import { formatShutterDuration } from './formatExposure';
-import { clamp } from './interpolate';
 import { getActiveLens } from './resolveOptics';
 import { roundDownToScale } from './scales';
 import type { ExposureProblem } from './solveExposure';

@@ -1,9 +1,5 @@
 export type Curve = readonly (readonly [x: number, y: number])[];
 
-export function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 /** Linear interpolation that holds the end values. `curve` is in ascending order of x. */
 export function interpolate(curve: Curve, x: number): number {
   const upperIndex = curve.findIndex(([pointX]) => pointX >= x);

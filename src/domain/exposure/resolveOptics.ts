@@ -7,7 +7,7 @@ import {
   hasFixedLens,
   type FocalRange,
 } from '../gear/optics';
-import { clamp } from './interpolate';
+import { clamp } from '../math/clamp';
 import { BASE_ISO, roundUpToScale, sliceScale, THIRD_STOP_SCALES } from './scales';
 import { SUBJECT_DEFAULTS } from './subjectDefaults';
 import type { AdviceInput, ExposureScales } from './types';

@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import type { ExposureScales } from './types';
 
 const SHUTTER_DENOMINATORS = [
@@ -35,7 +36,7 @@ export const MAX_TIMED_SHUTTER_S = 30;
 export const RELATIVE_TOLERANCE = 1e-6;
 
 export function getScaleValue(scale: readonly number[], index: number): number {
-  const value = scale[Math.min(Math.max(index, 0), scale.length - 1)];
+  const value = scale[clamp(index, 0, scale.length - 1)];
   if (value === undefined) throw new RangeError('scale must not be empty');
   return value;
 }

@@ -4,7 +4,7 @@ import { t } from '@/i18n';
 
 import { parseDecimal, type DecimalSeparator } from './parseTypedNumber';
 
-export const MAX_NAME_LENGTH = 200;
+const MAX_NAME_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;
 
 interface NumberFieldOptions {

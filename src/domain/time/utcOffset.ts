@@ -1,3 +1,4 @@
+import { clamp } from '../math/clamp';
 import { DAY_MS, HOUR_MS } from './durations';
 
 type OffsetReader = (time: number) => number;
@@ -73,7 +74,7 @@ function createCachedReader(formatter: Intl.DateTimeFormat): OffsetReader {
   const midnightOffsets = new Map<number, number>();
 
   function getMidnightOffsetMs(dayIndex: number): number {
-    const lookupIndex = Math.min(Math.max(dayIndex, MIN_LOOKUP_DAY_INDEX), MAX_LOOKUP_DAY_INDEX);
+    const lookupIndex = clamp(dayIndex, MIN_LOOKUP_DAY_INDEX, MAX_LOOKUP_DAY_INDEX);
     const offsetMs = midnightOffsets.get(lookupIndex) ?? readOffsetMs(formatter, lookupIndex * DAY_MS);
     midnightOffsets.set(lookupIndex, offsetMs);
     return offsetMs;

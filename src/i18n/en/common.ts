@@ -35,6 +35,7 @@ export const common = {
     unsupported: 'This phone can’t preview this file',
     position: '%{number} of %{total}',
   },
+  options: { search: 'Search', noMatch: 'Nothing matches that.' },
   discard: {
     title: 'Discard your changes?',
     message: 'What you entered here hasn’t been saved.',
@@ -55,6 +56,7 @@ export const common = {
     delete: 'Couldn’t delete that. Nothing has changed.',
     undo: 'Couldn’t bring that back. Your phone may be out of storage.',
     recordDeleted: 'This has been deleted, so the change couldn’t be saved.',
+    bundledData: 'Couldn’t open the built-in list. Your phone may be out of storage.',
     loadTitle: 'Couldn’t open your data',
     loadMessage: 'The phone’s storage didn’t answer. Nothing has been changed.',
     unreadable: {

@@ -46,7 +46,6 @@ export const journal = {
     noPlaces: 'None of your sessions has a place yet.',
     noGear: 'None of your sessions lists any gear yet.',
   },
-  picker: { search: 'Search', noMatch: 'Nothing matches that.' },
   editor: {
     newTitle: 'New session',
     editTitle: 'Edit session',

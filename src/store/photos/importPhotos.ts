@@ -6,6 +6,7 @@ import { type AnalysisFailureReason, analysePhoto } from './analysePhoto';
 import { loadPhotoGearMatcher } from './loadPhotoGearMatcher';
 import { appendPhotoToSession } from './photoLinks';
 import { storePhoto } from './storePhoto';
+import { yieldToEventLoop } from '@/domain/time/yieldToEventLoop';
 
 /** `imageNotStored`: the record exists without its file. `notStored`: a record could not be written. */
 type ImportFailureReason = AnalysisFailureReason | 'imageNotStored' | 'notStored';
@@ -74,7 +75,7 @@ export async function importPhotos(
     outcomes.push(outcome);
     onProgress(outcomes.length);
     // Reading a file is synchronous, so a run of duplicates would not let a Cancel tap through.
-    await new Promise((resolve) => setTimeout(resolve, 0));
+    await yieldToEventLoop();
   }
   return outcomes;
 }

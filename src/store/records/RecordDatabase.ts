@@ -33,7 +33,7 @@ function mapCollections<Value>(create: (collection: CollectionName) => Value): R
 }
 
 /** Loads collections on demand, serialises writes, and publishes a change only after it is stored. */
-export class RecordDatabase {
+class RecordDatabase {
   readonly store = createStore<RecordState>(() =>
     mapCollections(() => ({
       status: 'loading',

@@ -8,12 +8,13 @@ import type { EncodedVersion } from '@/types/sync';
 import { applyRemoteVersions } from '../records/syncRecords';
 import { getSyncScope, saveCursor, type SyncAccount } from './syncSettingsStore';
 import { getSyncStatusStore } from './syncStatusStore';
+import { yieldToEventLoop } from '@/domain/time/yieldToEventLoop';
 
 /** Yields to the event loop between chunks, since a whole page takes longer than a frame. */
 async function decodeVersions(encodedVersions: readonly EncodedVersion[]): Promise<DecodeResult[]> {
   const results: DecodeResult[] = [];
   for (let offset = 0; offset < encodedVersions.length; offset += DECODE_CHUNK_SIZE) {
-    if (offset > 0) await new Promise((resolve) => setTimeout(resolve, 0));
+    if (offset > 0) await yieldToEventLoop();
     results.push(...encodedVersions.slice(offset, offset + DECODE_CHUNK_SIZE).map(decodeVersion));
   }
   return results;

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { loadRecords, updateRecord } from '@/store/records/editRecords';
 
-import type { FakeServices } from '../../../../dev/fakes/createFakeServices';
+import { createFakeServices, type FakeServices } from '../../../../dev/fakes/createFakeServices';
 import { createSampleGear } from '../../../../dev/sample/createSampleGear';
 import { createBodyFixture, createLensFixture } from '../../../../test/fixtures/records';
 import { advanceTimers, pickDateTime, press, renderApp, typeText } from '../../../../test/renderApp';
@@ -48,6 +48,18 @@ describe('list', () => {
     await press('Undo');
     expect(screen.getByRole('tab', { name: 'Bodies 2' })).toBeVisible();
     expect(await loadRecords(services, 'maintenance')).toHaveLength(2);
+  });
+});
+
+describe('catalogue', () => {
+  it('loads on Retry after its file could not be read', async () => {
+    const services = createFakeServices();
+    const readCatalog = jest.fn(services.bundledData.readCatalog).mockRejectedValueOnce(new Error('ENOSPC'));
+    services.bundledData = { ...services.bundledData, readCatalog };
+    await renderApp('/gear/add', { services });
+    await press('Retry');
+    await typeText('Search the catalogue', 'x100vi');
+    expect(screen.getByText('Fujifilm X100VI')).toBeVisible();
   });
 });
 

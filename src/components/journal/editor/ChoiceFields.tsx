@@ -6,7 +6,7 @@ import { formatGearName, formatGearShortName } from '@/domain/gear/gearNames';
 import { toggleId } from '@/domain/journal/sessionLinks';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useCollection } from '@/hooks/useRecords';
-import type { SessionForm } from '@/hooks/useSessionForm';
+import type { SessionForm } from '@/hooks/journal/useSessionForm';
 import { t } from '@/i18n';
 import { SUBJECTS } from '@/types/assistant';
 import { GEAR_KINDS, type GearItem } from '@/types/gear';
@@ -14,8 +14,8 @@ import { GEAR_KINDS, type GearItem } from '@/types/gear';
 import { SUBJECT_ICONS } from '../../assistant/subjectIcons';
 import { Chip, ChipWrap } from '../../ui/Chip';
 import { FieldFrame } from '../../ui/FieldFrame';
+import { OptionSheet } from '../../ui/OptionSheet';
 import { PickerField } from '../../ui/PickerField';
-import { OptionSheet } from '../OptionSheet';
 import { RatingCard } from '../RatingCard';
 
 /** A larger inventory shows chips only for the chosen items, and the rest in a sheet. */

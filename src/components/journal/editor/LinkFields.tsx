@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCollection } from '@/hooks/useRecords';
-import type { SessionForm } from '@/hooks/useSessionForm';
-import { useLinkedRecords } from '@/hooks/useSessions';
+import type { SessionForm } from '@/hooks/journal/useSessionForm';
+import { useLinkedRecords } from '@/hooks/journal/useSessions';
 import { t } from '@/i18n';
 
 import { PickerField } from '../../ui/PickerField';

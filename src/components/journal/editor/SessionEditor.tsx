@@ -2,7 +2,7 @@ import { FREE_LIMITS } from '@/domain/records/freeLimits';
 import { openProScreen } from '@/hooks/navigation';
 import { useIsPro } from '@/hooks/usePro';
 import { useRecordState } from '@/hooks/useRecords';
-import { useSessionForm, type SessionFormOptions } from '@/hooks/useSessionForm';
+import { useSessionForm, type SessionFormOptions } from '@/hooks/journal/useSessionForm';
 import { t } from '@/i18n';
 
 import { Banner } from '../../ui/Banner';

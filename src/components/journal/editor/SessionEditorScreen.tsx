@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { createSessionValues } from '@/domain/journal/sessionForm';
-import { useNewSession, useWeatherUnits } from '@/hooks/useNewSession';
+import { useNewSession, useWeatherUnits } from '@/hooks/journal/useNewSession';
 import { usePersistedValue } from '@/hooks/usePersistedValue';
-import { useEditorStores } from '@/hooks/useSessionDraft';
+import { useEditorStores } from '@/hooks/journal/useSessionDraft';
 import { getDraftKey, getSessionDraftStore, type SessionEditorParams } from '@/store/sessionDraftStore';
 import type { CollectionName } from '@/types/collections';
 import type { Session } from '@/types/session';

@@ -5,7 +5,7 @@ import { formatCoordinates } from '@/domain/locations/formatCoordinates';
 import { formatTimeZone } from '@/domain/time/formatTime';
 import { isSameTimeZone } from '@/domain/time/utcOffset';
 import { useServices } from '@/hooks/useServices';
-import { setFormLocation, type SessionForm } from '@/hooks/useSessionForm';
+import { setFormLocation, type SessionForm } from '@/hooks/journal/useSessionForm';
 import { t } from '@/i18n';
 
 import { LocationField } from '../../locations/LocationField';

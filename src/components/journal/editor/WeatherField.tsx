@@ -11,7 +11,7 @@ import {
 } from '@/domain/weather/getWeatherCondition';
 import { useDialogs } from '@/hooks/useDialogs';
 import { useServices } from '@/hooks/useServices';
-import type { FormForecast, SessionForm } from '@/hooks/useSessionForm';
+import type { FormForecast, SessionForm } from '@/hooks/journal/useSessionForm';
 import { t } from '@/i18n';
 import { spacing } from '@/theme/metrics';
 import type { WeatherSnapshot } from '@/types/weather';

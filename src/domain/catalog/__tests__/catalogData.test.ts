@@ -1,10 +1,10 @@
 import type { CatalogEntry } from '@/types/catalog';
 import { gearItemSchema } from '@/types/gear';
 
+import { catalog } from '../../../../test/fixtures/catalog';
 import { formatGearName } from '../../gear/gearNames';
 import { createGearDraft } from '../createGearDraft';
 import { identifyLens } from '../identifyLens';
-import { catalog } from '../../../../test/fixtures/catalog';
 import { findCatalogBody } from '../matchBody';
 
 const bodies = catalog.filter(({ kind }) => kind === 'body');

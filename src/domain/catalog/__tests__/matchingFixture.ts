@@ -1,10 +1,10 @@
 import type { GearItem } from '@/types/gear';
 
+import { catalog } from '../../../../test/fixtures/catalog';
 import { createGearFixture } from '../../../../test/fixtures/records';
 import { formatGearName } from '../../gear/gearNames';
 import { createGearDraft } from '../createGearDraft';
 import type { PhotoGearFields } from '../gearMatch';
-import { catalog } from '../../../../test/fixtures/catalog';
 import { matchPhotoGear } from '../matchPhotoGear';
 
 export const SONY_BODY = { make: 'SONY', model: 'ILCE-7M4' };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
-import { formatGearName } from '../../gear/gearNames';
 import { catalog } from '../../../../test/fixtures/catalog';
+import { formatGearName } from '../../gear/gearNames';
 import { searchCatalog } from '../searchCatalog';
 
 function searchNames(query: string): string[] {
