@@ -54,7 +54,8 @@ function resolveFocalLength(input: AdviceInput, range: FocalRange | undefined, c
   return clamp(input.focalMm ?? Math.round(equivalentMm / cropFactor), range.minMm, range.maxMm);
 }
 
-function resolveWidestAperture(lens: GearSpecification, focalMm: number, cropFactor: number): number {
+/** Returns the widest f-number at `focalMm` as a camera shows it, or the generic lens's when `lens` states none. */
+export function resolveWidestAperture(lens: GearSpecification, focalMm: number, cropFactor: number): number {
   const aperture = getWidestAperture(lens, focalMm);
   if (aperture === undefined) return focalMm * cropFactor <= GENERIC_FAST_MAX_EQUIVALENT_MM ? 2.8 : 5.6;
   if (aperture === lens.maxAperture || aperture === lens.maxApertureTele) return aperture;

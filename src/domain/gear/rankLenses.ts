@@ -3,8 +3,9 @@ import type { Subject } from '@/types/assistant';
 import type { GearItem } from '@/types/gear';
 
 import { formatAperture } from '../exposure/formatExposure';
-import { resolveOptics } from '../exposure/resolveOptics';
-import { createDefaultInputs, SUBJECT_DEFAULTS } from '../exposure/subjectDefaults';
+import { resolveWidestAperture } from '../exposure/resolveOptics';
+import { SUBJECT_DEFAULTS } from '../exposure/subjectDefaults';
+import { clamp } from '../math/clamp';
 import { getCropFactor, getFocalRange, hasFixedLens, isMountCompatible } from './optics';
 
 export const FRAMINGS = ['wide', 'medium', 'tight'] as const;
@@ -76,19 +77,16 @@ function describeAperture(subject: Subject, aperture: number): Message {
 
 function rateLens(lens: GearItem, { subject, body }: LensQuery, targetMm: number): RankedLens {
   const isMountable = !body || lens === body || isMountCompatible(body, lens);
-  if (!getFocalRange(lens)) {
+  const range = getFocalRange(lens);
+  if (!range) {
     const reasons: Message[] = [{ key: 'gear.finder.reason.unknownFocalLength' }];
     return { lens, focalMm: undefined, isMountable, fits: false, score: -Number.MAX_VALUE, reasons };
   }
 
   const { apertureWeight, stabilisationBonus } = LENS_NEEDS[subject];
-  const { focalMm, scales, hasKnownAperture } = resolveOptics({
-    ...createDefaultInputs(subject),
-    body,
-    lens,
-    focalMm: targetMm,
-  });
-  const [aperture = FAST_APERTURE] = scales.aperture;
+  const focalMm = clamp(targetMm, range.minMm, range.maxMm);
+  const aperture = resolveWidestAperture(lens, focalMm, getCropFactor(body ?? {}));
+  const hasKnownAperture = lens.maxAperture !== undefined;
   const focalStops = Math.log2(focalMm / targetMm);
   const isInRange = Math.abs(focalStops) <= MAX_FIT_STOPS;
   const isMacroMatch = subject === 'macro' && /\b(macro|makro|micro|mc)\b/i.test(lens.model);
