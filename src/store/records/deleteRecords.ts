@@ -3,11 +3,12 @@ import { getMediaKeys } from '@/domain/records/getMediaKeys';
 import type { Services } from '@/services/Services';
 import type { CollectionName, RecordReference } from '@/types/collections';
 
+import { loadSyncSettings } from '../sync/syncSettingsStore';
 import { createLocalEntry } from './editRecords';
 import { getRecordDatabase } from './RecordDatabase';
 import type { StoredRecord } from './storedRecord';
 
-/** Longer than any Undo, including one on another device whose result has yet to sync. */
+/** Longer than any Undo, including one on another device that has yet to push it. */
 const MEDIA_RETENTION_MS = 24 * 60 * 60 * 1000;
 
 export interface Deletion {
@@ -71,7 +72,10 @@ export function deleteRecords(services: Services, references: readonly RecordRef
 export async function removeExpiredMedia(services: Services, collection: CollectionName): Promise<void> {
   const database = getRecordDatabase(services);
   await database.load([collection]);
-  const cutoffTime = services.clock.now() - MEDIA_RETENTION_MS;
+  // While sync is on, another device's Undo can have waited on the server since the last sync.
+  const { mode, lastSyncedAt } = await loadSyncSettings(services);
+  const currentAsOf = mode === 'off' ? services.clock.now() : (lastSyncedAt ?? -Infinity);
+  const cutoffTime = currentAsOf - MEDIA_RETENTION_MS;
   const expiredEntries = database
     .getEntries([collection])
     .filter((entry) => entry.retainedMediaKeys?.length && entry.updatedAt < cutoffTime);

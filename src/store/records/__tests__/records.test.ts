@@ -12,6 +12,7 @@ import {
 import { grantPro } from '../../../../test/grantPro';
 import { discardStores } from '../../defineStore';
 import { applyPurchaseUpdate } from '../../entitlementStore';
+import { updateSyncSettings } from '../../sync/syncSettingsStore';
 import { deleteRecords, removeExpiredMedia } from '../deleteRecords';
 import { addRecord, addRecords, loadRecords, updateRecord } from '../editRecords';
 import { getRecordDatabase } from '../RecordDatabase';
@@ -157,5 +158,13 @@ describe('image files', () => {
     services.clock.advance(dayCount * DAY_MS);
     await removeExpiredMedia(services, 'gear');
     expect(hasFile()).toBe(expected);
+  });
+
+  it('keeps the file of an old deletion until a later sync could have delivered an Undo', async () => {
+    const { services, hasFile } = await deleteBodyWithPhoto();
+    await updateSyncSettings(services, { mode: 'on', lastSyncedAt: services.clock.now() });
+    services.clock.advance(2 * DAY_MS);
+    await removeExpiredMedia(services, 'gear');
+    expect(hasFile()).toBe(true);
   });
 });
