@@ -6,6 +6,7 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   '@likashefqet',
+  'd3-dsv',
   'exifr',
 ];
 

@@ -51,6 +51,7 @@ export const CREDITS: Record<keyof typeof settings.credits.heading, readonly Cre
       licence: 'MIT',
       url: 'https://github.com/cosinekitty/astronomy',
     },
+    { name: 'd3-dsv', use: 'csv', licence: 'ISC', url: 'https://github.com/d3/d3-dsv' },
     { name: 'exifr', use: 'metadata', licence: 'MIT', url: 'https://github.com/MikeKovarik/exifr' },
     {
       name: 'React Native',
@@ -81,8 +82,8 @@ export const OTHER_MIT_LIBRARIES = [
   'Image Zoom',
   'Keyboard Controller',
   'NetInfo',
+  'Nitro Image',
   'Nitro Modules',
-  'Papa Parse',
   'React',
   'React Hook Form',
   'React Native Modal',

@@ -1,3 +1,5 @@
+import { dsvFormat } from 'd3-dsv';
+
 import { t } from '@/i18n';
 import type { GearItem } from '@/types/gear';
 
@@ -33,7 +35,7 @@ const LINE_END = '\r\n';
 
 /**
  * Text that a spreadsheet would evaluate as a formula, or corrupt as a number: a serial number with a
- * leading zero, with 12 digits or more, or in the form 12E5. Papa Parse prefixes it with an apostrophe.
+ * leading zero, with 12 digits or more, or in the form 12E5.
  */
 const UNSAFE_TEXT_PATTERN = /^(\s*[=+\-@]|[\t\r]|(0\d+|\d{12,}|\d+E\d+)$)/i;
 
@@ -42,6 +44,11 @@ type Column = (typeof COLUMNS)[number];
 function getColumnLabel(column: Column): string {
   if (column === 'kind') return t('dataTransfer.csv.kind');
   return t(column === 'currency' ? 'common.currency' : `gear.field.${column}`);
+}
+
+/** A leading apostrophe makes a spreadsheet keep the cell as text. */
+function escapeCell(text: string): string {
+  return UNSAFE_TEXT_PATTERN.test(text) ? `'${text}` : text;
 }
 
 function formatCell(item: GearItem, column: Column, decimalSeparator: string): string {
@@ -60,20 +67,16 @@ export async function writeGearCsv(
   consumeChunk: ConsumeChunk,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const { unparse } = await import('papaparse');
-  const options = {
-    delimiter: decimalSeparator === ',' ? ';' : ',',
-    newline: LINE_END,
-    escapeFormulae: UNSAFE_TEXT_PATTERN,
-  };
+  const { formatRow } = dsvFormat(decimalSeparator === ',' ? ';' : ',');
+  const formatLine = (cells: string[]) => formatRow(cells.map(escapeCell)) + LINE_END;
   const encoder = new TextEncoder();
   const header = COLUMNS.map(getColumnLabel);
-  await consumeChunk(encoder.encode(BYTE_ORDER_MARK + unparse([header], options) + LINE_END));
+  await consumeChunk(encoder.encode(BYTE_ORDER_MARK + formatLine(header)));
 
   const addProgress = createProgressCounter(reportProgress, items.length);
   for (const batch of splitIntoBatches(sortGearForExport(items))) {
     const rows = batch.map((item) => COLUMNS.map((column) => formatCell(item, column, decimalSeparator)));
-    await consumeChunk(encoder.encode(unparse(rows, options) + LINE_END));
+    await consumeChunk(encoder.encode(rows.map(formatLine).join('')));
     await addProgress(batch.length);
   }
 }

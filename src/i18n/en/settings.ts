@@ -98,6 +98,7 @@ export const settings = {
       faces: 'Face detection, by Google',
       inference: 'Runs the models on your phone',
       astronomy: 'Sun and Moon positions',
+      csv: 'Spreadsheet export',
       metadata: 'Photo metadata',
       framework: 'App framework',
       icons: 'Icons',
